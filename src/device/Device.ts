@@ -65,7 +65,7 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
-/** A JPEG in a form that `FormData` can send. */
+/** A JPEG or PNG, never HEIC, in a form that `FormData` can send. */
 export type PickedPhoto = Blob | { uri: string; name: string; type: string };
 
 export type PermissionName = 'camera' | 'location';

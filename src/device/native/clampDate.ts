@@ -1,0 +1,6 @@
+export function clampDate(date: Date, minimum?: Date, maximum?: Date): Date {
+  if (minimum && date < minimum) {
+    return minimum;
+  }
+  return maximum && date > maximum ? maximum : date;
+}
