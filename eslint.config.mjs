@@ -62,7 +62,56 @@ export default defineConfig(
   {
     name: 'code that runs on Hermes',
     files: ['src/**', 'core/**', 'App.tsx'],
+    ignores: tests,
     rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Atomics',
+          'Buffer',
+          'crypto',
+          'document',
+          'localStorage',
+          'location',
+          'process',
+          'ReadableStream',
+          'SharedArrayBuffer',
+          'Temporal',
+        ].map(name => ({ name, message: 'A phone does not provide it.' })),
+        {
+          name: 'URL',
+          message:
+            "React Native's accepts any text, resolves relative paths wrongly and has almost no setters.",
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: [
+            'Collator',
+            'DateTimeFormat',
+            'NumberFormat',
+            'getCanonicalLocales',
+          ],
+          message: 'Hermes does not have it.',
+        },
+        {
+          object: 'Array',
+          property: 'fromAsync',
+          message: 'Hermes does not have it.',
+        },
+        { property: 'formatRange', message: 'Hermes does not have it.' },
+        {
+          property: 'formatToParts',
+          message: 'Hermes lacks it for numbers on iOS.',
+        },
+        {
+          object: 'z',
+          property: 'url',
+          message: "It relies on URL, and React Native's accepts any text.",
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {
