@@ -12,6 +12,10 @@ interface Autolinking {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+interface SourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const OUTPUT = '.cache/native';
 const MAX_BYTECODE_MB = 5;
 const NEVER_LINKED: Record<Platform, string[]> = {
@@ -20,8 +24,7 @@ const NEVER_LINKED: Record<Platform, string[]> = {
 };
 const MAY_SHIP =
   /^((src|core|node_modules)\/.+|index\.js|App\.tsx|app\.json|package\.json|__prelude__)$/;
-const HERMES_BUILD = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_BUILD}/hermesc`;
+const HERMES = 'node_modules/hermes-compiler/hermesc';
 
 function reactNative(...args: string[]): string {
   return execFileSync('node_modules/.bin/react-native', args, {
@@ -29,6 +32,17 @@ function reactNative(...args: string[]): string {
     // A release build refuses to go without an address. These bundles are never run.
     env: { ...process.env, API_URL: 'https://api.example.com' },
   });
+}
+
+function hermesc(...args: string[]): void {
+  if (process.platform === 'darwin') {
+    execFileSync(`${HERMES}/osx-bin/hermesc`, args);
+  } else if (process.arch === 'x64') {
+    execFileSync(`${HERMES}/linux64-bin/hermesc`, args);
+  } else {
+    // The compiler has no build for Linux on Arm.
+    execFileSync('qemu-x86_64', [`${HERMES}/linux64-bin/hermesc`, ...args]);
+  }
 }
 
 function checkAutolinking(platform: Platform): void {
@@ -70,10 +84,12 @@ function buildBundle(platform: Platform, bundle: string): void {
 }
 
 function checkSources(platform: Platform, bundle: string): void {
-  const map: { sources: string[] } = JSON.parse(
+  const { sections }: SourceMap = JSON.parse(
     readFileSync(`${bundle}.map`, 'utf8'),
   );
-  const sources = map.sources.map(source => relative('.', source));
+  const sources = sections
+    .flatMap(section => section.map.sources)
+    .map(source => relative('.', source));
   const strays = sources.filter(source => !MAY_SHIP.test(source));
   assert(sources.includes('App.tsx'), 'The source map does not list the app');
   assert(strays.length === 0, `These must not ship: ${strays.join(', ')}`);
@@ -84,14 +100,15 @@ function checkSources(platform: Platform, bundle: string): void {
 
 function checkBytecode(platform: Platform, bundle: string): void {
   const bytecode = `${bundle}.hbc`;
-  execFileSync(HERMES_COMPILER, [
+  hermesc(
     '-O',
     '-w',
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecode,
     bundle,
-  ]);
+  );
   const megabytes = statSync(bytecode).size / 1e6;
   console.log(`${platform}: compiled ${megabytes.toFixed(2)} MB of bytecode`);
   assert(megabytes < MAX_BYTECODE_MB, `The limit is ${MAX_BYTECODE_MB} MB`);
