@@ -12,6 +12,7 @@ testPaymentGateway(async () => {
       minimumCharges: {},
       log: pino({ enabled: false }),
     }),
+    returnUrl: 'https://liftlane.test/card-saved',
     submitCard: submitCardForm,
     charges: () => hyperswitch.ledger.charges,
     loseReplies(isOn) {

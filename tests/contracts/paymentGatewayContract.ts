@@ -7,6 +7,8 @@ import type {
 
 export interface ProviderUnderTest {
   gateway: PaymentGateway;
+  /** Where the hosted page should end. */
+  returnUrl: string;
   /** Fills in the hosted page as a driver would, and returns the address that it went on to. */
   submitCard(pageUrl: string, cardNumber: string): Promise<string>;
   /** The money really taken, oldest first. */
@@ -18,7 +20,6 @@ export interface ProviderUnderTest {
 
 const APPROVING_CARD = '4242424242424242';
 const DECLINING_CARD = '4000000000000002';
-const returnUrl = 'https://liftlane.test/card-saved';
 const { signal } = new AbortController();
 
 /** Declares the tests that every PaymentGateway must pass. `start` runs before each. */
@@ -37,6 +38,7 @@ export function testPaymentGateway(start: () => Promise<ProviderUnderTest>) {
   const listMethods = () => gateway.listMethods(customerId, signal);
 
   async function saveCard(cardNumber = APPROVING_CARD) {
+    const { returnUrl } = provider;
     const page = await gateway.setupMethod({ customerId, returnUrl }, signal);
     return provider.submitCard(page, cardNumber);
   }
@@ -69,7 +71,7 @@ export function testPaymentGateway(start: () => Promise<ProviderUnderTest>) {
 
   test('the hosted page ends at the return address', async () => {
     const [destination] = (await saveCard()).split('?');
-    expect(destination).toBe(returnUrl);
+    expect(destination).toBe(provider.returnUrl);
   });
 
   test('lists cards oldest first, by their last four digits', async () => {
