@@ -10,6 +10,9 @@ export interface Edge {
   shape: Shape;
 }
 
+/** Few enough to index without holding up requests. */
+const BATCH_SIZE = 1000;
+
 /** Every edge that a route tree has reached. The trees share it, so a shape is held once. */
 export class EdgeIndex {
   private readonly rowsById = new Map<number, number>();
@@ -28,6 +31,9 @@ export class EdgeIndex {
       row = this.size;
       this.rowsById.set(edge.id, row);
       this.unindexed.push({ row, shape: edge.readShape() });
+    }
+    if (this.unindexed.length === BATCH_SIZE) {
+      this.flush();
     }
     return row;
   }

@@ -8,18 +8,18 @@ import { leaving, type Start } from './snap';
 
 const MAX_MINUTES = 30;
 
-/** A row is a drive's metres, seconds and cost. */
+/** A row is a drive's metres, seconds and cost. Sixteen bits hold 65 km, or half an hour at 130 km/h. */
 const ROW_LENGTH = 3;
 const UNREACHED = 0xffff;
 
-/** About a millisecond of work, after which waiting requests get their turn. */
-const EDGES_PER_TURN = 1000;
+/** After this much work, a build lets waiting requests go first. */
+const TURN_MS = 1;
 
 /** Edges this alike in distance from the driver are the same road, as its two directions are. */
 const SAME_ROAD_METERS = 0.01;
 
-/** A driver who seems to be just past the door is at it, as a phone's position is no finer. */
-const AT_THE_DOOR_METERS = 10;
+/** A driver this close to the door, even past it, is at it: a phone's position is no finer. */
+export const AT_THE_DOOR_METERS = 15;
 
 /** The best drive to one destination from every edge within half an hour of it. */
 export class RouteTree {
@@ -36,9 +36,9 @@ export class RouteTree {
     const edges = await expandTowards(actor, destination, MAX_MINUTES);
     let rows: Uint16Array = new Uint16Array();
     let used = 0;
-    let count = 0;
+    let turnStart = performance.now();
     for (const edge of edges) {
-      if (edge.seconds <= MAX_MINUTES * 60 && edge.meters < UNREACHED) {
+      if (edge.meters < UNREACHED) {
         const offset = index.add(edge) * ROW_LENGTH;
         used = Math.max(used, offset + ROW_LENGTH);
         if (used > rows.length) {
@@ -48,9 +48,9 @@ export class RouteTree {
         rows[offset + 1] = edge.seconds;
         rows[offset + 2] = Math.min(edge.cost, UNREACHED);
       }
-      if (++count % EDGES_PER_TURN === 0) {
-        index.flush();
+      if (performance.now() - turnStart > TURN_MS) {
         await setImmediate();
+        turnStart = performance.now();
       }
     }
     index.flush();

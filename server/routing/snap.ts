@@ -37,14 +37,17 @@ export function leaving(index: EdgeIndex, junction: Position): Start[] {
   );
 }
 
-function junctionAt(start: Start): Position | undefined {
-  if (Math.min(start.metersBehind, start.metersAhead) > JUNCTION_METERS) {
+function junctionAt({
+  edge,
+  metersOff,
+  metersBehind,
+  metersAhead,
+}: Start): Position | undefined {
+  const metersAlong = Math.min(metersBehind, metersAhead);
+  if (metersAlong > 0 && Math.hypot(metersAlong, metersOff) > JUNCTION_METERS) {
     return undefined;
   }
-  return pointAt(
-    start.edge.shape,
-    start.metersBehind < start.metersAhead ? 0 : -1,
-  );
+  return pointAt(edge.shape, metersBehind < metersAhead ? 0 : -1);
 }
 
 function startsWithin(

@@ -2,7 +2,7 @@ import type { Position } from '@liftlane/core/api/fields';
 import { EdgeIndex } from './EdgeIndex';
 import { estimateRoute } from './estimate';
 import type { Route, Router } from './Router';
-import { RouteTree } from './RouteTree';
+import { AT_THE_DOOR_METERS, RouteTree } from './RouteTree';
 import { snap } from './snap';
 import type { RoadDataOptions } from './tiles';
 import { openValhalla } from './valhalla';
@@ -12,18 +12,19 @@ interface Destination {
   tree?: RouteTree;
 }
 
-function keyOf({ lat, lon }: Position): string {
-  return `${lat},${lon}`;
+/** One number for each place, to about a metre. Making a string would take longer than the look-up. */
+function keyOf({ lat, lon }: Position): number {
+  return Math.round(lat * 1e5) * 1e8 + Math.round(lon * 1e5);
 }
 
 export async function startRouter(options: RoadDataOptions): Promise<Router> {
   const actor = await openValhalla(options);
   const index = new EdgeIndex();
-  const destinations = new Map<string, Destination>();
+  const destinations = new Map<number, Destination>();
   // One tree at a time leaves the other cores and Node's thread pool to requests.
   let queue = Promise.resolve();
 
-  async function prepare(key: string): Promise<void> {
+  async function prepare(key: number): Promise<void> {
     const destination = destinations.get(key);
     if (!destination) {
       return;
@@ -69,8 +70,9 @@ export async function startRouter(options: RoadDataOptions): Promise<Router> {
         if (!drive) {
           return straight;
         }
+        const atTheDoor = straight.meters <= AT_THE_DOOR_METERS;
         // A drive leaves out the way to and from the road, which is most of a very short one.
-        if (drive.meters < straight.meters) {
+        if (atTheDoor || drive.meters < straight.meters) {
           return { ...straight, estimated: false };
         }
         return {

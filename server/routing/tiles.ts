@@ -66,39 +66,47 @@ async function buildTiles(
     logging: { type: 'std_out', color: false },
     mjolnir: {
       tile_dir: output,
-      // Route trees never take shortcuts, which are a third of the build.
+      // Route trees never take shortcuts, and leaving them out shortens the build.
       shortcuts: false,
       // With no database of countries to consult, it would drive on the left.
       data_processing: { use_admin_db: false },
     },
   };
 
-  const builder = spawn(await findBuilder(), [
-    '--inline-config',
-    JSON.stringify(config),
-    input,
-  ]);
+  const builder = spawn(
+    await findBuilder(),
+    ['--inline-config', JSON.stringify(config), input],
+    { cwd: workDir },
+  );
   createInterface(builder.stdout).on('line', line => {
     const step = FINISHED_STEP.exec(line)?.[1];
     if (step) {
       log.info({ step }, 'Building road tiles');
     }
   });
-  const [complaint, [exitCode, signal]] = await Promise.all([
+  const [stderr, [exitCode, signal]] = await Promise.all([
     text(builder.stderr),
     once(builder, 'close'),
   ]);
   if (exitCode !== 0) {
     throw new RoadDataError(
       file.path,
-      `could not be built into tiles: ${complaint.trim().split('\n').at(-1) || signal}`,
+      explain(stderr || `the builder ended with ${signal ?? exitCode}`),
     );
   }
-  const built = await readdir(output, { recursive: true });
-  if (!built.some(name => name.endsWith('.gph'))) {
-    throw new RoadDataError(file.path, 'holds no roads');
-  }
   return output;
+}
+
+function explain(stderr: string): string {
+  const reason = stderr.replace(/^.*what\(\):/s, '').trim();
+  if (/PBF error|XML parsing error|failed to uncompress/.test(reason)) {
+    return `is damaged or cut short (${reason})`;
+  }
+  // With no roads to write, the builder later misses its own work file.
+  if (reason.includes('edge_shapes.bin: No such file')) {
+    return 'holds no roads';
+  }
+  return `could not be built into tiles (${reason})`;
 }
 
 /** The package's `valhalla` command exits with 0 when the builder crashes, so it is only asked for the path. */

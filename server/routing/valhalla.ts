@@ -30,7 +30,10 @@ const SERVICE_CONFIG: ValhallaConfig = {
       mvt_cache_min_zoom: 11,
     },
   },
-  thor: { source_to_target_algorithm: 'timedistancematrix' },
+  thor: {
+    source_to_target_algorithm: 'timedistancematrix',
+    clear_reserved_memory: true,
+  },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     auto: {
@@ -63,8 +66,17 @@ const SERVICE_CONFIG: ValhallaConfig = {
   },
 };
 
-/** Keep the actor referenced for as long as a call to it is running. */
+/**
+ * Valhalla never frees an actor's state, and finds it by the actor's address. If one were
+ * collected, the next at that address would answer from the wrong roads.
+ */
+const actorsByTileDir = new Map<string, Actor>();
+
 export async function openValhalla(options: RoadDataOptions): Promise<Actor> {
   const tileDir = await prepareTiles(options);
-  return new Actor({ ...SERVICE_CONFIG, mjolnir: { tile_dir: tileDir } });
+  const actor =
+    actorsByTileDir.get(tileDir) ??
+    new Actor({ ...SERVICE_CONFIG, mjolnir: { tile_dir: tileDir } });
+  actorsByTileDir.set(tileDir, actor);
+  return actor;
 }
