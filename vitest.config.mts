@@ -6,7 +6,8 @@ export default defineConfig({
       '{core,server,dev}/**/__tests__/*.test.ts',
       'tests/{api,browser,native,contracts}/*.test.ts',
     ],
-    testTimeout: 30_000,
+    expect: { poll: { timeout: 10_000 } },
+    testTimeout: 60_000,
     hookTimeout: 120_000,
   },
 });

@@ -14,16 +14,21 @@ export const emailSchema = requiredLine(254, 'Enter your email')
     'Enter an email like name@example.com',
   );
 
-/** The server also judges its strength. */
-export const newPasswordSchema = z
-  .string('Choose a password')
-  .min(1, 'Choose a password')
-  .max(128, 'Use at most 128 characters');
+function password(whenMissing: string): z.ZodString {
+  return z
+    .string(whenMissing)
+    .min(1)
+    .refine(text => [...text].length <= 128, 'Use at most 128 characters');
+}
 
-export const currentPasswordSchema = z
-  .string('Enter your password')
-  .min(1, 'Enter your password')
-  .max(128, 'Use at most 128 characters');
+/** The server also judges its strength. */
+const newPasswordSchema = password('Choose a password');
+const currentPasswordSchema = password('Enter your password');
+
+const emailedCodeSchema = z
+  .string('Enter the 6-digit code from the email')
+  .overwrite(text => text.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/);
 
 export const userSchema = z.object({
   id: idSchema,
@@ -65,3 +70,29 @@ export type Tokens = z.infer<typeof tokensSchema>;
 
 export const signedInSchema = tokensSchema.extend({ user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const profileChangeSchema = registrationSchema
+  .pick({ name: true, phone: true, phoneRegion: true })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: emailedCodeSchema,
+  password: newPasswordSchema,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const emailConfirmationSchema = z.object({ code: emailedCodeSchema });
+
+export const accountDeletionSchema = z.object({
+  password: currentPasswordSchema,
+});

@@ -28,7 +28,7 @@ export const API_ERRORS = {
   lane_empty: [409, 'Drive up to the gate, then scan'],
   price_changed: [409, 'The price has changed. Check the new total'],
   scan_again: [409, 'Scan the code at the exit again'],
-  stay_ended: [409, 'This stay has already ended'],
+
   gate_no_ack: [504, 'Gate did not respond – press the help intercom'],
   gate_failed: [502, 'The gate could not open – press the help intercom'],
 
@@ -45,6 +45,12 @@ export const API_ERRORS = {
     'The payment service is not answering. Try again in a moment',
   ],
   session_open: [409, 'Finish your current stay first'],
+  last_operator: [409, 'A garage needs at least one operator'],
+  refund_declined: [402, 'The payment provider refused this refund'],
+  refund_pending: [
+    409,
+    'A refund is still waiting for the payment provider. It will finish by itself',
+  ],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof API_ERRORS;

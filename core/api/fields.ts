@@ -61,7 +61,7 @@ export const pageQuerySchema = z.object({
     .min(1)
     .max(100)
     .default(20),
-  cursor: line(200).optional(),
+  cursor: line(1000).optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

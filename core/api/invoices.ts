@@ -17,6 +17,7 @@ export const creditNoteSchema = z.object({
   taxCents: z.number(),
   totalCents: z.number(),
   issuedAt: timestampSchema,
+  issuedOn: z.string(),
 });
 export type CreditNote = z.infer<typeof creditNoteSchema>;
 
@@ -25,6 +26,9 @@ export const invoiceSchema = quoteSchema.extend({
   sessionId: idSchema,
   number: z.string(),
   issuedAt: timestampSchema,
+  /** The day of `issuedAt` in the garage's timezone. */
+  issuedOn: z.string(),
+  timezone: z.string(),
   seller: sellerSchema,
   garageName: z.string(),
   driverName: z.string(),
@@ -32,11 +36,7 @@ export const invoiceSchema = quoteSchema.extend({
   startedAt: timestampSchema,
   endedAt: timestampSchema,
   /** The garage's offset at each time. They differ when the clocks changed during the stay. */
-  utcOffsetMinutes: z.object({
-    startedAt: z.number(),
-    endedAt: z.number(),
-    issuedAt: z.number(),
-  }),
+  utcOffsetMinutes: z.object({ startedAt: z.number(), endedAt: z.number() }),
   /** Both are null when there was nothing to charge. */
   cardLabel: z.string().nullable(),
   providerTxnId: z.string().nullable(),

@@ -23,6 +23,8 @@ export const sessionSchema = z.object({
   entryGateId: idSchema,
   exitGateId: idSchema.nullable(),
   status: z.enum(SESSION_STATUSES),
+  /** True while a server is waiting for the payment provider or a gate, so the status is about to change. */
+  inFlight: z.boolean(),
   /** When the entry gate acknowledged. Until it does, when it was last told to open. */
   startedAt: timestampSchema,
   /** When the meter stopped. */
@@ -47,13 +49,6 @@ export const activeSessionSchema = z.object({
   session: sessionSchema.nullable(),
 });
 export type ActiveSession = z.infer<typeof activeSessionSchema>;
-
-/** What a phone polls after losing the reply to a scan. */
-export const sessionProgressSchema = sessionSchema.extend({
-  /** What the server is still waiting for. Null means that the session is the outcome. */
-  waitingFor: z.enum(['payment', 'gate']).nullable(),
-});
-export type SessionProgress = z.infer<typeof sessionProgressSchema>;
 
 // The longest text that a QR code can hold.
 export const scanSchema = z.object({ payload: z.string().max(7089) });
