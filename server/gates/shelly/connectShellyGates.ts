@@ -32,7 +32,7 @@ export async function connectShellyGates({
     async open({ commandId, controllerId }, signal) {
       // A stalled link delivers late. Let it hold a harmless question, and not the pulse.
       if (!(await readStatus(controllerId, 'Switch.GetStatus', signal))) {
-        return 'failed';
+        return signal.aborted ? 'silent' : 'failed';
       }
       const pulse = {
         id: commandId,

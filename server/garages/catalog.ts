@@ -1,0 +1,56 @@
+import type { Database } from '../database/connect';
+import type { Router } from '../routing/Router';
+import { searchKey } from './searchKey';
+import type { GarageRow } from './tables';
+
+export interface CatalogEntry {
+  garage: GarageRow;
+  nameKey: string;
+  cityKey: string;
+}
+
+/** The active garages by id, held in memory. Each read checks for an edit on any server, so it is never stale. */
+export interface Catalog {
+  read(): Promise<Map<string, CatalogEntry>>;
+}
+
+export function createCatalog(db: Database, router: Router): Catalog {
+  let loadedVersion = -1;
+  let entries = new Map<string, CatalogEntry>();
+
+  async function load(version: number): Promise<void> {
+    const garages = await db
+      .selectFrom('garages')
+      .selectAll()
+      .where('active', '=', true)
+      .execute();
+    // A later version may have been loaded while this one was on its way.
+    if (version > loadedVersion) {
+      loadedVersion = version;
+      entries = new Map(
+        garages.map(garage => [
+          garage.id,
+          {
+            garage,
+            nameKey: searchKey(garage.name),
+            cityKey: searchKey(garage.city),
+          },
+        ]),
+      );
+      router.setDestinations(garages);
+    }
+  }
+
+  return {
+    async read() {
+      const { version } = await db
+        .selectFrom('catalogVersion')
+        .select('version')
+        .executeTakeFirstOrThrow();
+      if (version > loadedVersion) {
+        await load(version);
+      }
+      return entries;
+    },
+  };
+}
