@@ -1,0 +1,3 @@
+import { printWelcome, startDevApi } from './startDevApi';
+
+printWelcome(await startDevApi());

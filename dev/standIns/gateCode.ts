@@ -1,0 +1,6 @@
+export interface GateCode {
+  garageName: string;
+  gateName: string;
+  controllerId: string;
+  payload: string;
+}
