@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
-import type { Database, Transaction } from '../database/connect';
+import type { Database } from '../database/connect';
 import { getGarage } from '../garages/garages';
 import type { ScannedGate } from '../gates/gateCode';
 import type { GateAnswer, OpenCommand } from '../gates/GateController';
