@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Position } from './api/fields';
 import { MINUTES_PER_DAY } from './duration';
 import { minorUnitDigits, toDecimalText } from './money';
 
@@ -49,6 +50,24 @@ export const typedHeight = typed(
   readHeight,
   'Enter a height like 2.1 m or 6 ft 10 in',
 );
+
+/** `41.8866, -87.6303` and `41,8866° N, 87,6303° W`, as maps apps copy them. */
+export const typedPosition = typed(
+  readPosition,
+  'Enter coordinates like 41.8866, -87.6303',
+);
+
+function readPosition(text: string): Position | undefined {
+  const [, latText, northOrSouth, lonText, eastOrWest] =
+    /^\(?(-?\d+[.,]\d+)°?\s*([ns])?[\s,;]+(-?\d+[.,]\d+)°?\s*([ew])?\)?$/.exec(
+      text.replace(/[−–]/g, '-'),
+    ) ?? [];
+  const lat =
+    Number(latText?.replace(',', '.')) * (northOrSouth === 's' ? -1 : 1);
+  const lon =
+    Number(lonText?.replace(',', '.')) * (eastOrWest === 'w' ? -1 : 1);
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
+}
 
 function readPrice(text: string, currency: string): number | undefined {
   if (text === 'free') {

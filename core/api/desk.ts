@@ -10,6 +10,8 @@ import {
 import { invoiceSchema } from './invoices';
 import { sessionSchema } from './parking';
 
+export const MAX_PLATE_SEARCH_LENGTH = 30;
+
 const attentionSchema = z.enum([
   'declined',
   'payment_unknown',
@@ -47,7 +49,7 @@ export type DeskStayDetail = z.infer<typeof deskStayDetailSchema>;
 export const deskQuerySchema = pageQuerySchema.extend({
   view: z.enum(['parked', 'attention', 'past']).default('parked'),
   /** Any part of a plate. Past stays are found by the whole plate. */
-  plate: line(30).optional(),
+  plate: line(MAX_PLATE_SEARCH_LENGTH).optional(),
 });
 export type DeskQuery = z.infer<typeof deskQuerySchema>;
 

@@ -1,0 +1,97 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Vibration, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { HelpButton } from '../../components/HelpButton';
+import { Hint } from '../../components/Hint';
+import { Icon } from '../../components/Icon';
+import { ScrollFrame } from '../../components/ScrollFrame';
+import type { ScreenProps } from '../../navigation/routes';
+import { BarrierArm } from './BarrierArm';
+import { Stopped } from './Stopped';
+import { styles } from './styles';
+import { usePassage } from './usePassage';
+
+const SHOW_OPEN_GATE_MS = 1400;
+
+export function GateOpeningScreen({
+  navigation,
+  route,
+}: ScreenProps<'GateOpening'>): ReactElement {
+  const { t } = useTranslation();
+  const passage = route.params;
+  const {
+    progress: { step, failure },
+    retry,
+  } = usePassage(passage);
+  const context = passage.payload ? passage.direction : 'debt';
+  const title = t(`gate.title.${context}`);
+  const headline = failure?.message ?? t(`gate.headline.${step}`, { context });
+  const isAnswered = step === 'through' || step === 'stopped';
+
+  usePreventRemove(!isAnswered, () => {});
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(headline);
+    if (isAnswered) {
+      Vibration.vibrate();
+    }
+  }, [headline, isAnswered]);
+
+  const moveOn = useEffectEvent(() => {
+    navigation.popTo('Tabs', { screen: 'Garages' });
+    if (passage.direction === 'exit') {
+      navigation.navigate('Invoice', {
+        sessionId: passage.sessionId,
+        isReceipt: true,
+      });
+    }
+  });
+  useEffect(() => {
+    if (step === 'through') {
+      const timer = setTimeout(() => moveOn(), SHOW_OPEN_GATE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [step]);
+
+  if (failure) {
+    return (
+      <Stopped
+        title={title}
+        headline={headline}
+        code={failure.code}
+        passage={passage}
+        onRetry={retry}
+      />
+    );
+  }
+  const isThrough = step === 'through';
+  return (
+    <ScrollFrame
+      title={title}
+      hasBack={false}
+      footer={<HelpButton phone={passage.garage.helpPhone} />}
+    >
+      <View style={styles.stage}>
+        {passage.payload ? (
+          <BarrierArm step={step} />
+        ) : (
+          <Icon name="card" size={96} color={isThrough ? 'green' : 'brand'} />
+        )}
+        <AppText
+          variant="display"
+          color={isThrough ? 'green' : 'text'}
+          centered
+        >
+          {headline}
+        </AppText>
+        <Hint variant="body" centered>
+          {step === 'reconnecting'
+            ? t('gate.reconnectingHint')
+            : passage.garage.name}
+        </Hint>
+      </View>
+    </ScrollFrame>
+  );
+}
