@@ -18,6 +18,14 @@ const settings = readSettings(settingsSchema);
 const log = createLogger(settings.LOG_LEVEL);
 
 const slowWorkers = startSlowWorkers();
+
+async function failToStart(err: Error): Promise<void> {
+  log.fatal({ err }, 'could not start');
+  await slowWorkers.close();
+  process.exit(1);
+}
+process.on('uncaughtException', failToStart);
+
 const router = await startRouter({
   roadData: settings.ROAD_DATA,
   cacheDir: settings.CACHE_DIR,
@@ -52,8 +60,11 @@ const metricsServer = await serveMetrics(context.metrics, {
 });
 await api.listen({ host: settings.HOST, port: settings.PORT });
 
+process.off('uncaughtException', failToStart);
 closeWithGrace({ delay: SHUTDOWN_MS, logger: log }, async ({ err, signal }) => {
   log[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
+  // Otherwise the connection of a scan in flight would be kept alive after its reply, and hold us up.
+  api.server.keepAliveTimeout = 1;
   await api.close();
   await Promise.all([
     metricsServer.close(),
@@ -62,3 +73,7 @@ closeWithGrace({ delay: SHUTDOWN_MS, logger: log }, async ({ err, signal }) => {
     slowWorkers.close(),
   ]);
 });
+log.info(
+  { url: api.listeningOrigin, metricsUrl: metricsServer.listeningOrigin },
+  'ready',
+);

@@ -34,6 +34,19 @@ const minimumCharges = commaList.transform((items, context) => {
   return minimums;
 });
 
+const proxySchema = z.union([
+  z.literal('loopback'),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxies = commaList.refine(
+  items => items.every(item => proxySchema.safeParse(item).success),
+  'needs a list like loopback,10.0.0.0/24',
+);
+
 export const settingsSchema = z.object({
   DATABASE_URL: address(
     /^postgres(ql)?$/,
@@ -44,7 +57,7 @@ export const settingsSchema = z.object({
     .refine(existsSync, 'names a file that does not exist'),
   MQTT_URL: address(/^(mqtt|ws)s?$/, 'mqtts://user:password@host'),
   HYPERSWITCH_URL: address(/^https?$/, 'https://payments.example.com'),
-  HYPERSWITCH_API_KEY: z.string('needs the secret API key'),
+  HYPERSWITCH_API_KEY: z.string('needs the secret API key').regex(/^[!-~]+$/),
   HYPERSWITCH_PROFILE_ID: z.string('needs the id of the business profile'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z
@@ -57,7 +70,7 @@ export const settingsSchema = z.object({
   PORT: port(4000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port(9464),
-  TRUSTED_PROXIES: commaList.prefault('loopback'),
+  TRUSTED_PROXIES: proxies.prefault('loopback'),
   CACHE_DIR: z.string().default('.cache'),
   LOG_LEVEL: z
     .enum(

@@ -1,9 +1,8 @@
-import { run, type TaskList } from 'graphile-worker';
+import type { TaskList } from 'graphile-worker';
 import { purgeExpiredRecords } from '../accounts/deletion';
 import { emailCode } from '../accounts/emailedCodes';
 import { purgeExpiredTokens } from '../accounts/tokens';
 import type { Context } from '../context';
-import { createPool } from '../database/connect';
 import { settleUnknownRefunds } from '../desk/refunds';
 import { emailReceipt } from '../invoices/emailReceipt';
 import { settleUnknownAttempts } from '../parking/settlement';
@@ -13,18 +12,16 @@ import {
 } from '../payments/cardRemoval';
 import { expireRentals } from '../vehicles/rentals';
 import type { JobPayloads } from './enqueue';
-import { jobLogger } from './jobLogger';
+import { runQueue } from './runQueue';
 
-// The queue runs each line once, however many servers there are.
+// The queue runs each line once, however many servers there are. Money goes before mail.
 const CRONTAB = `
-* * * * * settle-payments ?max=1
-* * * * * settle-refunds ?max=1
+* * * * * settle-payments ?max=1&priority=-1
+* * * * * settle-refunds ?max=1&priority=-1
 */15 * * * * expire-rentals ?max=1
 30 3 * * * purge-records ?fill=1d
 45 3 * * * purge-tokens ?fill=1d
 `;
-
-const JOBS_AT_ONCE = 4;
 
 type QueuedTasks = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
@@ -47,19 +44,8 @@ export async function startJobs(
     'purge-tokens': () => purgeExpiredTokens(context.db),
   };
 
-  const pgPool = createPool(context, JOBS_AT_ONCE);
-  const runner = await run({
-    pgPool,
+  return runQueue(context, {
     taskList: { ...(queued as TaskList), ...scheduled },
     crontab: CRONTAB,
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    logger: jobLogger(context.log),
   });
-  return {
-    async stop() {
-      await runner.stop();
-      await pgPool.end();
-    },
-  };
 }
