@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { withPreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -44,7 +45,7 @@ export function createPool(
 
 export function openDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
