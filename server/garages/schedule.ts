@@ -1,7 +1,6 @@
 import type { HoursRow, Opening } from '@liftlane/core/api/hours';
 import type { Rates, Special, Tariff } from '@liftlane/core/api/pricing';
-import { MINUTES_PER_DAY } from '@liftlane/core/duration';
-import { wallClock } from '@liftlane/core/localTime';
+import { addMinutes, MINUTES_PER_DAY } from '@liftlane/core/duration';
 import { instantOf, utcOffsetAt } from './timezone';
 
 /** Wall-clock minutes from the midnight that began today. The end is not included. */
@@ -117,14 +116,14 @@ function minuteOf(time: string): number {
 
 function localMoment(instant: Date, timezone: string): LocalMoment {
   const utcOffsetMinutes = utcOffsetAt(instant, timezone);
-  const wall = wallClock(instant, utcOffsetMinutes);
+  const wall = addMinutes(instant, utcOffsetMinutes);
   return {
-    weekday: wall.day(),
-    minute: wall.hour() * 60 + wall.minute(),
+    weekday: wall.getUTCDay(),
+    minute: wall.getUTCHours() * 60 + wall.getUTCMinutes(),
     utcOffsetMinutes,
     timestampOf: minute =>
       instantOf(
-        wall.startOf('day').add(minute, 'minute'),
+        new Date(wall).setUTCHours(0, minute, 0, 0),
         timezone,
       ).toISOString(),
   };

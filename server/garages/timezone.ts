@@ -1,13 +1,13 @@
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@liftlane/core/duration';
 import { wallClock } from '@liftlane/core/localTime';
-import dayjs, { type Dayjs } from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
+import type { Dayjs } from 'dayjs';
 
-dayjs.extend(timezonePlugin);
+const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
-// dayjs(instant).tz() builds a new formatter on every call, which is too slow for a list of garages.
+// dayjs's timezone plugin builds a new formatter on every call, which is too slow for a list of garages.
 const offsetFormats = new Map<string, Intl.DateTimeFormat>();
 
-export function utcOffsetAt(instant: Date, timeZone: string): number {
+export function utcOffsetAt(instant: Date | number, timeZone: string): number {
   let format = offsetFormats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en', {
@@ -25,9 +25,19 @@ export function wallClockAt(instant: Date, timezone: string): Dayjs {
   return wallClock(instant, utcOffsetAt(instant, timezone));
 }
 
-/** The instant at which that zone's clocks show `wall`. */
-export function instantOf(wall: Dayjs, timezone: string): Date {
-  return dayjs.tz(wall.format('YYYY-MM-DD HH:mm'), timezone).toDate();
+/**
+ * The instant at which that zone's clocks show what UTC's show at `wallMs`.
+ * A time that they skip or repeat is read as if they had not changed yet.
+ */
+export function instantOf(wallMs: number, timezone: string): Date {
+  const at = (offset: number): Date =>
+    new Date(wallMs - offset * MS_PER_MINUTE);
+  const holds = (offset: number): boolean =>
+    utcOffsetAt(at(offset), timezone) === offset;
+  const before = utcOffsetAt(wallMs - MS_PER_DAY, timezone);
+  const after = utcOffsetAt(wallMs + MS_PER_DAY, timezone);
+  const hasChanged = before !== after && !holds(before) && holds(after);
+  return at(hasChanged ? after : before);
 }
 
 /** The zone's proper spelling, or undefined if there is no such zone. */
