@@ -40,6 +40,8 @@ export function photoAdminRoutes(api: Api, context: Context): void {
   const { db } = context;
   const response = { 200: operatedGarageSchema };
   api.register(multipart, {
+    // Its own check misses a file that reaches the limit just as a chunk ends.
+    throwFileSizeLimit: false,
     limits: {
       files: 1,
       parts: 10,
@@ -105,20 +107,16 @@ export function photoAdminRoutes(api: Api, context: Context): void {
 }
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) {
-      return await file.toBuffer();
-    }
-  } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new ApiError(
-        'too_large',
-        `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB`,
-      );
-    }
+  const refuse = (): never => {
+    throw invalidField('photo', 'The upload held no complete photo');
+  };
+  const part = (await request.file().catch(refuse)) ?? refuse();
+  const upload = await part.toBuffer().catch(refuse);
+  if (part.file.truncated) {
+    throw new ApiError(
+      'too_large',
+      `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB`,
+    );
   }
-  throw invalidField('photo', 'The upload held no complete photo');
+  return upload;
 }
