@@ -21,7 +21,8 @@ export async function requestCode(
   email: string,
   purpose: CodePurpose,
 ): Promise<void> {
-  await throttles.codes.spend(`${purpose} ${email}`);
+  await throttles.codesThisHour.spend(`${purpose} ${email}`);
+  await throttles.codesToday.spend(`${purpose} ${email}`);
   await enqueue(db, 'email-code', { email, purpose });
 }
 

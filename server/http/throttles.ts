@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
 };
 export type RateLimits = typeof RATE_LIMITS;
 
+const HOUR_SECONDS = 60 * 60;
 const WRONG_PASSWORD_WINDOW_SECONDS = 15 * 60;
 
 export interface Throttle {
@@ -28,7 +29,8 @@ export interface Throttle {
 export interface Throttles {
   userRequests: Throttle;
   visitorRequests: Throttle;
-  codes: Throttle;
+  codesThisHour: Throttle;
+  codesToday: Throttle;
   wrongPasswordsFromAddress: Throttle;
   wrongPasswordsForAccount: Throttle;
 }
@@ -57,7 +59,13 @@ export function createThrottles(pool: pg.Pool, limits: RateLimits): Throttles {
   return {
     userRequests: perServer(limits.userRequestsPerMinute),
     visitorRequests: perServer(limits.visitorRequestsPerMinute),
-    codes: shared('codes', limits.codesPerHour, 3600),
+    codesThisHour: shared('codes', limits.codesPerHour, HOUR_SECONDS),
+    // At the hourly rate alone, a year of guessing would hit a code one time in five.
+    codesToday: shared(
+      'daily-codes',
+      2 * limits.codesPerHour,
+      24 * HOUR_SECONDS,
+    ),
     wrongPasswordsFromAddress: shared(
       'address',
       limits.wrongPasswordsPerAddress,

@@ -92,6 +92,21 @@ it('counts wrong passwords across both', async () => {
   expect(await signIn(first, PASSWORD)).toBe('too_many_requests');
 });
 
+it('counts a day’s reset codes across both', async () => {
+  const ask = server =>
+    httpClient(server.url).post('/auth/forgot-password', {
+      email: 'ana@example.com',
+    });
+  for (const server of [first, second]) {
+    for (let code = 0; code < RATE_LIMITS.codesPerHour; code++) {
+      await ask(server);
+    }
+    // An hour passes.
+    await deployment.db.query('update throttles set expire = expire - 3600000');
+  }
+  expect(await refusalCode(ask(first))).toBe('too_many_requests');
+});
+
 describe('an edit on the other server', () => {
   let garage, phone;
   const preview = () =>
