@@ -1,7 +1,9 @@
 import {
   CamelCasePlugin,
+  type Compilable,
   Kysely,
   PostgresDialect,
+  type QueryCreator,
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
@@ -11,6 +13,11 @@ import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
+
+/** An insert or an update that has not been run yet, so that it can be part of a larger statement. */
+export type Write = (
+  db: QueryCreator<Tables>,
+) => Compilable & { execute(): Promise<unknown> };
 
 export interface DatabaseAccess {
   databaseUrl: string;

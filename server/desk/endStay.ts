@@ -1,25 +1,20 @@
 import type { StayEnding } from '@liftlane/core/api/desk';
 import { isInProgress } from '@liftlane/core/stay';
 import type { Context } from '../context';
-import type { Transaction } from '../database/connect';
 import { ApiError, invalidField } from '../http/ApiError';
 import {
   beginAttempt,
   type ClaimedAttempt,
   markPaid,
 } from '../parking/attempts';
+import { lockAndEditStay, type StayEdit } from '../parking/editStay';
 import { chargeFor } from '../parking/price';
 import { completeAttempt, settleStay } from '../parking/settlement';
-import {
-  closeIfUnanswered,
-  getStay,
-  lockStay,
-  updateStay,
-} from '../parking/stays';
+import { getStay, NEVER_ENTERED } from '../parking/stays';
 import type { Stay } from '../parking/tables';
 import { announce } from '../parking/views';
 import { listCards } from '../payments/cards';
-import { deleteIfExpired } from '../vehicles/rentals';
+import { deletionIfExpired } from '../vehicles/rentals';
 import { type Desk, logDeed } from './log';
 
 interface Closing extends StayEnding {
@@ -38,8 +33,8 @@ export async function endStay(
   const { db, clock } = context;
   await settleStay(context, stayId);
 
-  const claimed = await db.transaction().execute(async trx => {
-    const stay = await lockStay(trx, stayId);
+  const claimed = await lockAndEditStay(db, stayId, async edit => {
+    const { stay } = edit;
     const closing = { ...ending, desk, stay, now: clock.now() };
     if (stay.status === 'pending_payment') {
       throw new ApiError(
@@ -51,11 +46,11 @@ export async function endStay(
       return undefined;
     }
     if (stay.status === 'paid') {
-      return markLeft(trx, closing);
+      return markLeft(edit, closing);
     }
     return ending.resolution === 'waive'
-      ? waive(trx, closing)
-      : bill(context, trx, closing);
+      ? waive(edit, closing)
+      : bill(context, edit, closing);
   });
 
   if (claimed) {
@@ -66,52 +61,52 @@ export async function endStay(
 }
 
 async function markLeft(
-  trx: Transaction,
+  edit: StayEdit,
   { desk, stay, reason, now }: Closing,
 ): Promise<undefined> {
-  await logDeed(trx, desk, {
+  await logDeed(edit.db, desk, {
     action: 'mark_left',
     reason,
     at: now,
     sessionId: stay.id,
   });
-  await updateStay(trx, stay, { leftAt: now });
+  edit.change({ leftAt: now });
 }
 
-async function waive(trx: Transaction, closing: Closing): Promise<undefined> {
+async function waive(edit: StayEdit, closing: Closing): Promise<undefined> {
   const { desk, stay, reason, now } = closing;
-  await logDeed(trx, desk, {
+  await logDeed(edit.db, desk, {
     action: 'waive_stay',
     reason,
     at: now,
     sessionId: stay.id,
   });
   if (stay.status === 'pending_entry') {
-    await closeIfUnanswered(trx, stay);
+    edit.change(NEVER_ENTERED);
     return;
   }
-  await updateStay(trx, stay, {
+  edit.change({
     status: 'closed_manual',
     amountCents: 0,
     endedAt: statedEnd(closing),
     leftAt: stay.leftAt ?? now,
   });
-  await deleteIfExpired(trx, stay.vehicleId, now);
+  edit.include(deletionIfExpired(stay.vehicleId, now));
 }
 
 async function bill(
   context: Context,
-  trx: Transaction,
+  edit: StayEdit,
   closing: Closing,
 ): Promise<ClaimedAttempt | undefined> {
   const { desk, reason, now } = closing;
   const endedAt = statedEnd(closing);
-  const stay = await updateStay(trx, closing.stay, {
+  const stay = edit.change({
     endedAt,
     leftAt: closing.stay.leftAt ?? now,
   });
   const quote = chargeFor(context, stay.tariff, stay.startedAt, endedAt);
-  await logDeed(trx, desk, {
+  await logDeed(edit.db, desk, {
     action: 'charge_stay',
     reason,
     at: now,
@@ -121,20 +116,20 @@ async function bill(
   });
 
   if (quote.totalCents === 0) {
-    await markPaid(context, trx, { stay, garage: desk.garage, quote });
+    markPaid(context, edit, { garage: desk.garage, quote });
     return undefined;
   }
-  const card = (await listCards(trx, stay.userId)).find(
+  const card = (await listCards(edit.db, stay.userId)).find(
     ({ isDefault }) => isDefault,
   );
   if (!card) {
-    await updateStay(trx, stay, {
+    edit.change({
       status: 'payment_failed',
       amountCents: quote.totalCents,
     });
     return undefined;
   }
-  return beginAttempt(context, trx, stay, { quote, card });
+  return beginAttempt(context, edit, { quote, card });
 }
 
 function statedEnd({ stay, endedAt, now }: Closing): Date {

@@ -4,14 +4,14 @@ import type { Transaction } from '../database/connect';
 import type { GateRow } from '../garages/tables';
 import { notFound } from '../http/ApiError';
 import {
+  answerTo,
   gateFault,
-  markCommand,
+  newCommand,
   recordAnswer,
   sendCommand,
-  writeCommand,
 } from '../parking/commands';
 import { chargedUntil, chargeFor } from '../parking/price';
-import { lockStay, updateStay } from '../parking/stays';
+import { getStay, lockStay, updateStay } from '../parking/stays';
 import type { Stay } from '../parking/tables';
 import { type Desk, logDeed } from './log';
 
@@ -24,7 +24,12 @@ export async function openByHand(
 ): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
-  const command = await db.transaction().execute(async trx => {
+  const { command, record } = newCommand(
+    { gate, garage: desk.garage },
+    sessionId ?? null,
+    now,
+  );
+  await db.transaction().execute(async trx => {
     if (sessionId) {
       const stay = await lockStay(trx, sessionId);
       if (stay.garageId !== gate.garageId) {
@@ -41,19 +46,14 @@ export async function openByHand(
       gateId: gate.id,
       sessionId,
     });
-    return writeCommand(
-      trx,
-      { gate, garage: desk.garage },
-      sessionId ?? null,
-      now,
-    );
+    await record(trx).execute();
   });
 
   const answer = await sendCommand(context, command);
   if (sessionId) {
-    await recordAnswer(context, sessionId, command, answer);
-  } else {
-    await markCommand(db, command.id, answer);
+    await recordAnswer(context, await getStay(db, sessionId), command, answer);
+  } else if (answer !== 'silent') {
+    await answerTo(command.id, answer)(db).execute();
   }
   if (answer !== 'acked') {
     throw await gateFault(db, command.id);

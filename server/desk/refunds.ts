@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import type { Transaction } from '../database/connect';
 import { getGarage } from '../garages/garages';
 import { ApiError, invalidField } from '../http/ApiError';
+import { bookEntry } from '../invoices/bookEntry';
 import { getInvoice } from '../invoices/invoices';
-import { nextBookEntry } from '../invoices/numbering';
 import { lockStay, updateStay } from '../parking/stays';
 import { announce } from '../parking/views';
 import { type Desk, logDeed } from './log';
@@ -162,18 +162,12 @@ async function issueCreditNote(
     const refundedCents = stay.refundedCents + amountCents;
     const taxCents = taxWithin(refundedCents) - taxWithin(stay.refundedCents);
     const garage = await getGarage(trx, stay.garageId);
-    const bookEntry = await nextBookEntry(
-      trx,
-      garage,
-      'credit_note',
-      context.clock.now(),
-    );
     await trx
       .insertInto('creditNotes')
       .values({
         id,
         invoiceId,
-        ...bookEntry,
+        ...bookEntry(garage, context.clock.now()),
         currency,
         subtotalCents: amountCents - taxCents,
         taxCents,

@@ -1,6 +1,6 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../database/connect';
-import { getGarage } from '../garages/garages';
 import type { GarageRow, GateRow } from '../garages/tables';
 import { ApiError } from '../http/ApiError';
 
@@ -10,6 +10,12 @@ export interface ScannedGate {
 }
 
 const PAYLOAD = /^pk1:([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}):[\w-]{43}$/;
+
+// Nested, because a gate and its garage share column names.
+const GATE_AS_JSON = sql<GateRow>`json_build_object(
+  'id', gates.id, 'seq', gates.seq, 'garageId', garage_id, 'name', gates.name,
+  'direction', direction, 'controllerId', controller_id, 'codeSecret', code_secret,
+  'hasVehicleSensor', has_vehicle_sensor, 'active', gates.active)`;
 
 export function newCodeSecret(): string {
   return randomBytes(32).toString('base64url');
@@ -29,19 +35,31 @@ export async function readGateCode(
 ): Promise<ScannedGate> {
   const payload = scanned.trim();
   const gateId = PAYLOAD.exec(payload)?.[1];
-  const gate =
-    gateId &&
-    (await db
-      .selectFrom('gates')
-      .selectAll()
-      .where('id', '=', gateId)
-      .executeTakeFirst());
+  const found = gateId && (await findGate(db, gateId));
   if (
-    !gate ||
-    !gate.active ||
-    !timingSafeEqual(Buffer.from(payload), Buffer.from(payloadOf(gate)))
+    !found ||
+    !found.gate.active ||
+    !timingSafeEqual(Buffer.from(payload), Buffer.from(payloadOf(found.gate)))
   ) {
     throw new ApiError('not_participating_gate');
   }
-  return { gate, garage: await getGarage(db, gate.garageId) };
+  return found;
+}
+
+async function findGate(
+  db: Database,
+  id: string,
+): Promise<ScannedGate | undefined> {
+  const row = await db
+    .selectFrom('gates')
+    .innerJoin('garages', 'garages.id', 'garageId')
+    .selectAll('garages')
+    .select(GATE_AS_JSON.as('gate'))
+    .where('gates.id', '=', id)
+    .executeTakeFirst();
+  if (!row) {
+    return undefined;
+  }
+  const { gate, ...garage } = row;
+  return { gate, garage };
 }

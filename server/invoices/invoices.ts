@@ -1,23 +1,33 @@
 import type { Invoice } from '@liftlane/core/api/invoices';
 import { minutesBetween } from '@liftlane/core/duration';
+import { sql } from 'kysely';
 import type { Database } from '../database/connect';
 import { utcOffsetAt } from '../garages/timezone';
 import { notFound } from '../http/ApiError';
 import type { CreditNoteRow, InvoiceRow } from './tables';
 
+const IS_REFUNDED = sql<boolean>`exists (select from credit_notes where invoice_id = invoices.id)`;
+
 export async function getInvoice(db: Database, id: string): Promise<Invoice> {
-  const invoice = await db
+  const { isRefunded, ...invoice } = await db
     .selectFrom('invoices')
     .selectAll()
+    .select(IS_REFUNDED.as('isRefunded'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const creditNotes = await db
+  return showInvoice(invoice, isRefunded ? await listCreditNotes(db, id) : []);
+}
+
+function listCreditNotes(
+  db: Database,
+  invoiceId: string,
+): Promise<CreditNoteRow[]> {
+  return db
     .selectFrom('creditNotes')
     .selectAll()
-    .where('invoiceId', '=', id)
+    .where('invoiceId', '=', invoiceId)
     .orderBy('serial')
     .execute();
-  return showInvoice(invoice, creditNotes);
 }
 
 function showInvoice(

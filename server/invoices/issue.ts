@@ -1,36 +1,33 @@
-import { randomUUID } from 'node:crypto';
 import type { Quote } from '@liftlane/core/api/pricing';
-import { getUser } from '../accounts/users';
-import type { Transaction } from '../database/connect';
+import type { Write } from '../database/connect';
 import type { GarageRow } from '../garages/tables';
-import { enqueue } from '../jobs/enqueue';
 import type { Stay } from '../parking/tables';
-import { nextBookEntry } from './numbering';
+import { bookEntry } from './bookEntry';
 
 export interface Sale {
-  stay: Stay;
   garage: GarageRow;
   quote: Quote;
   /** Left out when the total is zero. */
   charge?: { cardLabel: string; providerTxnId: string };
 }
 
-/** Copies in everything that the invoice shows, so that no later edit changes it. Returns its id. */
-export async function issueInvoice(
-  trx: Transaction,
-  { stay, garage, quote, charge }: Sale,
-  { endedAt, issuedAt }: { endedAt: Date; issuedAt: Date },
-): Promise<string> {
-  const id = randomUUID();
-  const driver = await getUser(trx, stay.userId);
-  if (driver.emailConfirmed) {
-    await enqueue(trx, 'email-receipt', { invoiceId: id, userId: driver.id });
-  }
-  await trx
-    .insertInto('invoices')
-    .values({
-      id,
-      ...(await nextBookEntry(trx, garage, 'invoice', issuedAt)),
+/**
+ * Copies in everything that the invoice shows, so that no later edit changes it.
+ * The schema's triggers number it, add it to the day's takings and queue the emailed receipt.
+ */
+export function invoiceFor(
+  stay: Stay,
+  { garage, quote, charge }: Sale,
+  {
+    invoiceId,
+    endedAt,
+    paidAt,
+  }: { invoiceId: string; endedAt: Date; paidAt: Date },
+): Write {
+  return db =>
+    db.insertInto('invoices').values({
+      id: invoiceId,
+      ...bookEntry(garage, paidAt),
       sessionId: stay.id,
       timezone: garage.timezone,
       seller: {
@@ -39,7 +36,10 @@ export async function issueInvoice(
         taxId: garage.sellerTaxId || null,
       },
       garageName: garage.name,
-      driverName: driver.name,
+      driverName: db
+        .selectFrom('users')
+        .select('name')
+        .where('id', '=', stay.userId),
       plate: stay.plate,
       startedAt: stay.startedAt,
       endedAt,
@@ -51,7 +51,5 @@ export async function issueInvoice(
       taxPercent: quote.taxPercent,
       taxIncluded: quote.taxIncluded,
       ...charge,
-    })
-    .execute();
-  return id;
+    });
 }

@@ -1,25 +1,20 @@
 import type { Seller } from '@liftlane/core/api/invoices';
 import type { QuoteLine } from '@liftlane/core/api/pricing';
 import type { Totals } from '@liftlane/core/tax';
-import type { JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 export type DocumentKind = 'invoice' | 'credit_note';
 
 /** Where a document stands in its garage's books. */
 export interface BookEntry {
   garageId: string;
-  serial: number;
-  number: string;
+  serial: Generated<number>;
+  number: Generated<string>;
   issuedAt: Date;
   issuedOn: string;
 }
 
 export interface InvoiceTables {
-  documentCounters: {
-    garageId: string;
-    kind: DocumentKind;
-    lastSerial: number;
-  };
   invoices: BookEntry &
     Totals & {
       id: string;

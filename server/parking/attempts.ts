@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Quote } from '@liftlane/core/api/pricing';
 import type { CardRow } from '../accounts/tables';
 import type { Context } from '../context';
-import type { Database, Transaction } from '../database/connect';
+import type { Database } from '../database/connect';
 import type { GarageRow } from '../garages/tables';
-import { issueInvoice, type Sale } from '../invoices/issue';
+import { invoiceFor, type Sale } from '../invoices/issue';
 import type { PaymentOutcome } from '../payments/PaymentGateway';
-import { deleteIfExpired } from '../vehicles/rentals';
+import { deletionIfExpired } from '../vehicles/rentals';
+import type { StayEdit } from './editStay';
 import { inFlight, NOTHING_IN_FLIGHT } from './inFlight';
 import { chargedUntil } from './price';
-import { lockStay, updateStay } from './stays';
 import type { Attempt, Stay } from './tables';
 
 /** An attempt that is committed, and that this server has claimed the right to send. */
@@ -28,40 +28,35 @@ export function getUnknownAttempt(db: Database, stay: Stay): Promise<Attempt> {
     .executeTakeFirstOrThrow();
 }
 
-export async function beginAttempt(
+export function beginAttempt(
   { timeouts }: Context,
-  trx: Transaction,
-  stay: Stay,
+  edit: StayEdit,
   { quote, card }: { quote: Quote; card: CardRow },
-): Promise<ClaimedAttempt> {
+): ClaimedAttempt {
   const attempt: Attempt = {
     id: randomUUID(),
-    sessionId: stay.id,
+    sessionId: edit.stay.id,
     status: 'unknown',
     quote,
     providerRef: card.providerRef,
     cardLabel: card.label,
   };
-  await trx.insertInto('paymentAttempts').values(attempt).execute();
-  const paying = await updateStay(trx, stay, {
+  edit.include(db => db.insertInto('paymentAttempts').values(attempt));
+  const stay = edit.change({
     status: 'pending_payment',
     amountCents: quote.totalCents,
     ...inFlight(attempt.id, timeouts.paymentMs),
   });
-  return { stay: paying, attempt, wasSentBefore: false };
+  return { stay, attempt, wasSentBefore: false };
 }
 
 export async function resumeAttempt(
   { timeouts }: Context,
-  trx: Transaction,
-  stay: Stay,
+  edit: StayEdit,
 ): Promise<ClaimedAttempt> {
-  const attempt = await getUnknownAttempt(trx, stay);
-  return {
-    stay: await updateStay(trx, stay, inFlight(attempt.id, timeouts.paymentMs)),
-    attempt,
-    wasSentBefore: true,
-  };
+  const attempt = await getUnknownAttempt(edit.db, edit.stay);
+  const stay = edit.change(inFlight(attempt.id, timeouts.paymentMs));
+  return { stay, attempt, wasSentBefore: true };
 }
 
 /** Call it outside any transaction. Whatever goes wrong, the money may have moved, so the outcome is unknown. */
@@ -96,35 +91,29 @@ export async function sendAttempt(
 
 export async function recordOutcome(
   context: Context,
-  trx: Transaction,
+  edit: StayEdit,
   {
     attempt,
     garage,
     outcome,
   }: { attempt: Attempt; garage: GarageRow; outcome: PaymentOutcome },
 ): Promise<Stay> {
-  const stay = await lockStay(trx, attempt.sessionId);
-  const { numUpdatedRows } = await trx
-    .updateTable('paymentAttempts')
-    .set({ status: outcome.status })
-    .where('id', '=', attempt.id)
-    .where('status', '=', 'unknown')
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) {
-    // This server stalled, and another has settled the attempt.
-    return stay;
+  if (await isSettled(edit, attempt)) {
+    return edit.stay;
   }
+  edit.include(db =>
+    db
+      .updateTable('paymentAttempts')
+      .set({ status: outcome.status })
+      .where('id', '=', attempt.id),
+  );
   switch (outcome.status) {
     case 'unknown':
-      return updateStay(trx, stay, NOTHING_IN_FLIGHT);
+      return edit.change(NOTHING_IN_FLIGHT);
     case 'declined':
-      return updateStay(trx, stay, {
-        ...NOTHING_IN_FLIGHT,
-        status: 'payment_failed',
-      });
+      return edit.change({ ...NOTHING_IN_FLIGHT, status: 'payment_failed' });
     case 'approved':
-      return markPaid(context, trx, {
-        stay,
+      return markPaid(context, edit, {
         garage,
         quote: attempt.quote,
         charge: {
@@ -135,27 +124,38 @@ export async function recordOutcome(
   }
 }
 
-export async function markPaid(
-  { clock }: Context,
-  trx: Transaction,
-  sale: Sale,
-): Promise<Stay> {
-  const { stay, quote } = sale;
-  const paidAt = clock.now();
-  const endedAt = chargedUntil(stay, paidAt);
-  if (stay.rentalExpired) {
-    await deleteIfExpired(trx, stay.vehicleId, paidAt);
+/** True when this server stalled, and another has recorded the outcome meanwhile. */
+async function isSettled(
+  { db, stay }: StayEdit,
+  { id }: Attempt,
+): Promise<boolean> {
+  if (stay.inFlightId === id) {
+    return false;
   }
-  const invoiceId = await issueInvoice(trx, sale, {
-    endedAt,
-    issuedAt: paidAt,
-  });
-  return updateStay(trx, stay, {
-    ...NOTHING_IN_FLIGHT,
-    status: 'paid',
-    endedAt,
+  const { status } = await db
+    .selectFrom('paymentAttempts')
+    .select('status')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return status !== 'unknown';
+}
+
+export function markPaid({ clock }: Context, edit: StayEdit, sale: Sale): Stay {
+  const { stay } = edit;
+  const paidAt = clock.now();
+  const payment = {
+    invoiceId: randomUUID(),
     paidAt,
-    invoiceId,
-    amountCents: quote.totalCents,
+    endedAt: chargedUntil(stay, paidAt),
+  };
+  edit.include(invoiceFor(stay, sale, payment));
+  if (stay.rentalExpired) {
+    edit.include(deletionIfExpired(stay.vehicleId, paidAt));
+  }
+  return edit.change({
+    ...NOTHING_IN_FLIGHT,
+    ...payment,
+    status: 'paid',
+    amountCents: sale.quote.totalCents,
   });
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
-import type { Database } from '../database/connect';
+import type { Database, Write } from '../database/connect';
 import { getGarage } from '../garages/garages';
 import type { ScannedGate } from '../gates/gateCode';
 import type { GateAnswer, OpenCommand } from '../gates/GateController';
 import { ApiError } from '../http/ApiError';
+import { editStay } from './editStay';
 import { isInFlight, NOTHING_IN_FLIGHT } from './inFlight';
-import { lockStay, updateStay } from './stays';
+import { getStay } from './stays';
 import type { Stay, StayChange } from './tables';
 import { announce } from './views';
 
@@ -17,19 +18,20 @@ export interface Command extends ScannedGate {
 /** An `overheard` acknowledgement is one that no request on this server was waiting for. */
 type Answer = GateAnswer | 'overheard';
 
-/** Written before it is sent, so that any server can match an acknowledgement to it. */
-export async function writeCommand(
-  db: Database,
-  at: ScannedGate,
+/** Commit its record before sending it, so that any server can match an acknowledgement to it. */
+export function newCommand(
+  { gate, garage }: ScannedGate,
   sessionId: string | null,
   sentAt: Date,
-): Promise<Command> {
+): { command: Command; record: Write } {
   const id = randomUUID();
-  await db
-    .insertInto('gateCommands')
-    .values({ id, gateId: at.gate.id, sessionId, sentAt })
-    .execute();
-  return { id, gate: at.gate, garage: at.garage };
+  return {
+    command: { id, gate, garage },
+    record: db =>
+      db
+        .insertInto('gateCommands')
+        .values({ id, gateId: gate.id, sessionId, sentAt }),
+  };
 }
 
 /** The only place that opens a gate. Only a request that someone is making right now may call it. */
@@ -45,34 +47,33 @@ export async function sendCommand(
   return answer;
 }
 
-export async function markCommand(
-  db: Database,
-  id: string,
-  answer: Answer,
-): Promise<void> {
-  if (answer !== 'silent') {
-    await db
+export function answerTo(
+  commandId: string,
+  answer: Exclude<Answer, 'silent'>,
+): Write {
+  return db =>
+    db
       .updateTable('gateCommands')
       .set({ status: answer === 'failed' ? 'failed' : 'acked' })
-      .where('id', '=', id)
-      .execute();
-  }
+      .where('id', '=', commandId);
 }
 
 /** Safe to repeat: with several servers, each one hears the same acknowledgement. */
 export async function recordAnswer(
   context: Context,
-  stayId: string,
+  lastSeen: Stay,
   command: Command,
   answer: Answer,
 ): Promise<Stay> {
   const armLifted = answer === 'acked' || answer === 'overheard';
-  const stay = await context.db.transaction().execute(async trx => {
-    const before = await lockStay(trx, stayId);
-    await markCommand(trx, command.id, answer);
+  const stay = await editStay(context.db, lastSeen, edit => {
+    if (answer !== 'silent') {
+      edit.include(answerTo(command.id, answer));
+    }
+    const before = edit.stay;
     const isAwaited = before.inFlightId === command.id;
     const inTime = answer === 'acked' || (isAwaited && isInFlight(before));
-    return updateStay(trx, before, {
+    return edit.change({
       ...(isAwaited && NOTHING_IN_FLIGHT),
       ...(armLifted && passage(before, command, inTime, context.clock.now())),
     });
@@ -150,11 +151,11 @@ async function recordUnawaitedAck(
   if (sessionId) {
     await recordAnswer(
       context,
-      sessionId,
+      await getStay(db, sessionId),
       { id: commandId, gate, garage: await getGarage(db, gate.garageId) },
       'overheard',
     );
   } else {
-    await markCommand(db, commandId, 'overheard');
+    await answerTo(commandId, 'overheard')(db).execute();
   }
 }

@@ -17,9 +17,9 @@ import { getVehicle } from '../vehicles/vehicles';
 import {
   type Command,
   gateFault,
+  newCommand,
   recordAnswer,
   sendCommand,
-  writeCommand,
 } from './commands';
 import { inFlight, isInFlight, joinInFlight } from './inFlight';
 import {
@@ -107,7 +107,7 @@ async function openEntrance(context: Context, arrival: Arrival): Promise<Stay> {
   const stay = command
     ? await recordAnswer(
         context,
-        waiting.id,
+        waiting,
         command,
         await sendCommand(context, command),
       )
@@ -137,7 +137,8 @@ async function beginEntry(
   }
 
   const stay = await writeEntry(trx, arrival, newest, clock.now());
-  const command = await writeCommand(trx, arrival, stay.id, stay.startedAt);
+  const { command, record } = newCommand(arrival, stay.id, stay.startedAt);
+  await record(trx).execute();
   return {
     waiting: await updateStay(trx, stay, inFlight(command.id, timeouts.gateMs)),
     command,

@@ -1,7 +1,6 @@
 import type { PaymentChoice, Receipt } from '@liftlane/core/api/parking';
 import { isFreeToLeave } from '@liftlane/core/stay';
 import type { Context } from '../context';
-import type { Transaction } from '../database/connect';
 import type { GarageRow, GateRow } from '../garages/tables';
 import { ApiError } from '../http/ApiError';
 import { getInvoice } from '../invoices/invoices';
@@ -17,18 +16,17 @@ import {
 import {
   type Command,
   gateFault,
+  newCommand,
   recordAnswer,
   sendCommand,
-  writeCommand,
 } from './commands';
+import { editStay, type StayEdit } from './editStay';
 import { priceForExit } from './exitPrice';
 import { inFlight, isInFlight, joinInFlight } from './inFlight';
-import { updateStay } from './stays';
 import type { Stay } from './tables';
 import { announce, showSession } from './views';
 
 interface Departure extends PaymentChoice {
-  stayId: string;
   garage: GarageRow;
   /** Left out when the driver is paying a debt. */
   gate?: GateRow;
@@ -48,12 +46,13 @@ type Step = GateStep | ({ next: 'charge' } & ClaimedAttempt);
  */
 export async function payAndLeave(
   context: Context,
+  lastSeen: Stay,
   departure: Departure,
 ): Promise<Receipt> {
   const { db } = context;
-  const first = await db
-    .transaction()
-    .execute(trx => planPayment(context, trx, departure));
+  const first = await editStay(db, lastSeen, edit =>
+    planPayment(context, edit, departure),
+  );
   if (first === 'price_changed') {
     throw new ApiError('price_changed');
   }
@@ -64,14 +63,14 @@ export async function payAndLeave(
   if (step.next === 'open') {
     stay = await recordAnswer(
       context,
-      stay.id,
+      stay,
       step.command,
       await sendCommand(context, step.command),
     );
   } else if (step.next === 'join') {
     stay = await joinInFlight(db, stay);
     if (hasYetToLeave(step.stay, stay)) {
-      return payAndLeave(context, departure);
+      return payAndLeave(context, stay, departure);
     }
   }
 
@@ -92,26 +91,19 @@ export async function payAndLeave(
 /** A changed price is returned, not thrown, so that the new price's hold is committed. */
 async function planPayment(
   context: Context,
-  trx: Transaction,
+  edit: StayEdit,
   departure: Departure,
 ): Promise<Step | 'price_changed'> {
-  const {
-    stayId,
-    garage,
-    gate,
-    isNewScan,
-    expectedTotalCents,
-    paymentMethodId,
-  } = departure;
+  const { garage, gate, isNewScan, expectedTotalCents, paymentMethodId } =
+    departure;
   const { stay, quote } = await priceForExit(
     context,
-    trx,
-    stayId,
+    edit,
     isNewScan ? gate : undefined,
   );
 
   if (stay.status === 'paid' || isInFlight(stay)) {
-    return planGate(context, trx, stay, departure);
+    return planGate(context, edit, departure);
   }
   if (
     expectedTotalCents !== undefined &&
@@ -120,28 +112,21 @@ async function planPayment(
     return 'price_changed';
   }
   if (stay.status === 'pending_payment') {
-    return { next: 'charge', ...(await resumeAttempt(context, trx, stay)) };
+    return { next: 'charge', ...(await resumeAttempt(context, edit)) };
   }
   if (quote.totalCents === 0) {
-    return planGate(
-      context,
-      trx,
-      await markPaid(context, trx, { stay, garage, quote }),
-      departure,
-    );
+    markPaid(context, edit, { garage, quote });
+    return planGate(context, edit, departure);
   }
 
-  const cards = await listCards(trx, stay.userId);
+  const cards = await listCards(edit.db, stay.userId);
   const card = paymentMethodId
     ? pickCard(cards, paymentMethodId)
     : cards.find(({ isDefault }) => isDefault);
   if (!card) {
     throw new ApiError('payment_method_required');
   }
-  return {
-    next: 'charge',
-    ...(await beginAttempt(context, trx, stay, { quote, card })),
-  };
+  return { next: 'charge', ...beginAttempt(context, edit, { quote, card }) };
 }
 
 async function charge(
@@ -151,44 +136,41 @@ async function charge(
 ): Promise<GateStep> {
   const { garage } = departure;
   const outcome = await sendAttempt(context, claimed);
-  const step = await context.db.transaction().execute(async trx => {
-    const stay = await recordOutcome(context, trx, {
+  const step = await editStay(context.db, claimed.stay, async edit => {
+    await recordOutcome(context, edit, {
       attempt: claimed.attempt,
       garage,
       outcome,
     });
-    return planGate(context, trx, stay, departure);
+    return planGate(context, edit, departure);
   });
   announce(context, step.stay, garage);
   return step;
 }
 
-async function planGate(
+function planGate(
   { clock, timeouts }: Context,
-  trx: Transaction,
-  stay: Stay,
+  edit: StayEdit,
   { gate, garage }: Departure,
-): Promise<GateStep> {
+): GateStep {
+  const { stay } = edit;
   if (isInFlight(stay)) {
     return { next: 'join', stay };
   }
   if (!gate || !isFreeToLeave(stay)) {
     return { next: 'answer', stay };
   }
-  const command = await writeCommand(
-    trx,
+  const { command, record } = newCommand(
     { gate, garage },
     stay.id,
     clock.now(),
   );
-  return {
-    next: 'open',
-    command,
-    stay: await updateStay(trx, stay, {
-      exitGateId: gate.id,
-      ...inFlight(command.id, timeouts.gateMs),
-    }),
-  };
+  edit.include(record);
+  edit.change({
+    exitGateId: gate.id,
+    ...inFlight(command.id, timeouts.gateMs),
+  });
+  return { next: 'open', command, stay: edit.stay };
 }
 
 /** True when the call that we joined was an entry command, or a charge that went through, rather than an exit command. */

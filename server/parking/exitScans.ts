@@ -10,6 +10,7 @@ import { getGarage } from '../garages/garages';
 import { readGateCode, type ScannedGate } from '../gates/gateCode';
 import { requireVehicleInLane } from '../gates/lane';
 import { ApiError } from '../http/ApiError';
+import { editStay } from './editStay';
 import { payAndLeave } from './exit';
 import { priceForExit } from './exitPrice';
 import { isInFlight } from './inFlight';
@@ -24,10 +25,10 @@ export async function previewExit(
   userId: string,
   scanned: ScannedGate,
 ): Promise<ScanPreview> {
-  const { id } = await findStayAtExit(context, userId, scanned);
-  const { stay, quote } = await context.db
-    .transaction()
-    .execute(trx => priceForExit(context, trx, id, scanned.gate));
+  const found = await findStayAtExit(context, userId, scanned);
+  const { stay, quote } = await editStay(context.db, found, edit =>
+    priceForExit(context, edit, scanned.gate),
+  );
   const session = showSession(context, stay, scanned.garage);
   return {
     direction: 'exit',
@@ -45,10 +46,9 @@ export async function exit(
 ): Promise<Receipt> {
   const scanned = await readGateCode(context.db, payload);
   const stay = await findStayAtExit(context, userId, scanned);
-  return payAndLeave(context, {
+  return payAndLeave(context, stay, {
     ...choice,
     ...scanned,
-    stayId: stay.id,
     isNewScan: true,
   });
 }
@@ -69,10 +69,9 @@ export async function retryExit(
     throw new ApiError('no_session');
   }
   if (stay.leftAt) {
-    return payAndLeave(context, {
+    return payAndLeave(context, stay, {
       ...choice,
       garage: await getGarage(db, stay.garageId),
-      stayId,
       isNewScan: false,
     });
   }
@@ -81,10 +80,9 @@ export async function retryExit(
   }
   const scanned = await readGateCode(db, stay.exitPayload);
   await findStayAtExit(context, userId, scanned);
-  return payAndLeave(context, {
+  return payAndLeave(context, stay, {
     ...choice,
     ...scanned,
-    stayId,
     isNewScan: false,
   });
 }

@@ -6,8 +6,9 @@ import {
   resumeAttempt,
   sendAttempt,
 } from './attempts';
+import { editStay, lockAndEditStay } from './editStay';
 import { isInFlight, joinInFlight } from './inFlight';
-import { getStay, lockStay } from './stays';
+import { getStay } from './stays';
 import type { Stay } from './tables';
 import { announce } from './views';
 
@@ -18,8 +19,8 @@ export async function completeAttempt(
 ): Promise<Stay> {
   const garage = await getGarage(context.db, claimed.stay.garageId);
   const outcome = await sendAttempt(context, claimed);
-  const stay = await context.db.transaction().execute(trx =>
-    recordOutcome(context, trx, {
+  const stay = await editStay(context.db, claimed.stay, edit =>
+    recordOutcome(context, edit, {
       attempt: claimed.attempt,
       garage,
       outcome,
@@ -35,12 +36,11 @@ export async function settleStay(
   stayId: string,
 ): Promise<Stay> {
   const { db } = context;
-  const claimed = await db.transaction().execute(async trx => {
-    const stay = await lockStay(trx, stayId);
-    return stay.status === 'pending_payment' && !isInFlight(stay)
-      ? resumeAttempt(context, trx, stay)
-      : undefined;
-  });
+  const claimed = await lockAndEditStay(db, stayId, async edit =>
+    edit.stay.status === 'pending_payment' && !isInFlight(edit.stay)
+      ? resumeAttempt(context, edit)
+      : undefined,
+  );
   return claimed
     ? completeAttempt(context, claimed)
     : joinInFlight(db, await getStay(db, stayId));

@@ -1,4 +1,6 @@
+import { type SelectQueryBuilder, sql, type UpdateQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../database/connect';
+import type { Tables } from '../database/tables';
 import { notFound } from '../http/ApiError';
 import type { Stay, StayChange } from './tables';
 
@@ -26,39 +28,45 @@ export function findNewestStay(
   db: Database,
   userId: string,
 ): Promise<Stay | undefined> {
-  return db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  return newestStay(db, userId).selectAll().executeTakeFirst();
 }
 
-/** Every change to a stay, its attempts or its refunds is made under this lock. */
-export function lockStay(trx: Transaction, id: string): Promise<Stay> {
-  return trx
+function newestStay(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'sessions', object> {
+  return db
     .selectFrom('sessions')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+    .where('userId', '=', userId)
+    .orderBy('seq', 'desc')
+    .limit(sql.lit(1));
+}
+
+/** Every change to a stay, its attempts or its refunds is made under this lock, or as a `StayEdit`. */
+export function lockStay(trx: Transaction, id: string): Promise<Stay> {
+  return locking(trx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
 export function lockNewestStay(
   trx: Transaction,
   userId: string,
 ): Promise<Stay | undefined> {
-  return trx
-    .selectFrom('sessions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .forNoKeyUpdate()
+  return locking(trx)
+    .where('id', '=', newestStay(trx, userId).select('id'))
     .executeTakeFirst();
 }
 
+/** A lock takes a new version, so an edit that was decided before it, say on a card since removed, is refused. */
+function locking(
+  trx: Transaction,
+): UpdateQueryBuilder<Tables, 'sessions', 'sessions', Stay> {
+  return trx
+    .updateTable('sessions')
+    .set(row => ({ version: row('version', '+', 1) }))
+    .returningAll();
+}
+
+/** For a stay that the transaction has locked. */
 export function updateStay(
   trx: Transaction,
   { id }: Stay,
@@ -66,18 +74,24 @@ export function updateStay(
 ): Promise<Stay> {
   return trx
     .updateTable('sessions')
-    .set({ ...change, id })
+    .set(change)
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
 }
 
-/** An entry that no gate answered gives way to whatever the driver does next. With no `leftAt`, it stays out of History. */
+/** With no `leftAt`, it stays out of History. */
+export const NEVER_ENTERED: StayChange = {
+  status: 'closed_manual',
+  amountCents: 0,
+};
+
+/** An entry that no gate answered gives way to whatever the driver does next. */
 export async function closeIfUnanswered(
   trx: Transaction,
   stay: Stay | undefined,
 ): Promise<void> {
   if (stay?.status === 'pending_entry') {
-    await updateStay(trx, stay, { status: 'closed_manual', amountCents: 0 });
+    await updateStay(trx, stay, NEVER_ENTERED);
   }
 }

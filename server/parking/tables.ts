@@ -1,11 +1,6 @@
 import type { Quote, Tariff } from '@liftlane/core/api/pricing';
 import type { SessionStatus } from '@liftlane/core/stay';
-import type {
-  Generated,
-  GeneratedAlways,
-  Selectable,
-  Updateable,
-} from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { PaymentOutcome } from '../payments/PaymentGateway';
 
 export interface ParkingTables {
@@ -33,6 +28,7 @@ export interface ParkingTables {
     priceHeldAt: Date | null;
     inFlightId: string | null;
     inFlightUntil: Date | null;
+    version: Generated<number>;
     rentalExpired: Generated<boolean>;
     inProgress: GeneratedAlways<boolean>;
   };
@@ -54,6 +50,6 @@ export interface ParkingTables {
 }
 
 /** A session's row. `Session` is what the API shows of it. */
-export type Stay = Selectable<ParkingTables['sessions']>;
-export type StayChange = Updateable<ParkingTables['sessions']>;
+export type Stay = Omit<Selectable<ParkingTables['sessions']>, 'inProgress'>;
+export type StayChange = Partial<Stay>;
 export type Attempt = Selectable<ParkingTables['paymentAttempts']>;

@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { VehicleRow } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import type { Context } from '../context';
-import type { Database } from '../database/connect';
+import type { Write } from '../database/connect';
 import { invalidField } from '../http/ApiError';
 import { lockNewestStay, updateStay } from '../parking/stays';
 
@@ -56,24 +56,20 @@ export async function expireRentals({ db, clock }: Context): Promise<void> {
         // Whatever settles the stay deletes the vehicle.
         await updateStay(trx, stay, { rentalExpired: true });
       } else {
-        await deleteIfExpired(trx, vehicle.id, now);
+        await deletionIfExpired(vehicle.id, now)(trx).execute();
       }
     });
   }
 }
 
 /** Checks again, because the driver may have extended the rental meanwhile. */
-export async function deleteIfExpired(
-  db: Database,
-  vehicleId: string,
-  now: Date,
-): Promise<void> {
-  await db
-    .updateTable('vehicles')
-    .set({ deletedAt: now })
-    .where('id', '=', vehicleId)
-    .where(isExpired(now))
-    .execute();
+export function deletionIfExpired(vehicleId: string, now: Date): Write {
+  return db =>
+    db
+      .updateTable('vehicles')
+      .set({ deletedAt: now })
+      .where('id', '=', vehicleId)
+      .where(isExpired(now));
 }
 
 function isExpired(now: Date): RawBuilder<boolean> {

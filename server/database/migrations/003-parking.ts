@@ -32,6 +32,9 @@ create table sessions (
   in_flight_id uuid,
   in_flight_until timestamptz,
 
+  -- Goes up by one with every lock and every edit.
+  version integer not null default 0,
+
   rental_expired boolean not null default false,
   in_progress boolean generated always as
     (status <> 'closed_manual' and (status <> 'paid' or left_at is null)) stored,
@@ -45,6 +48,13 @@ create index on sessions (user_id, seq);
 create index on sessions (garage_id, seq) where in_progress;
 create index on sessions (garage_id, seq) where not in_progress;
 create index on sessions (garage_id, plate_key, seq) where not in_progress;
+
+create function refuse_stale_edit() returns trigger language plpgsql as $$
+begin
+  raise serialization_failure using message = 'the stay has changed since it was read';
+end $$;
+create trigger edits_take_turns before update of version on sessions
+  for each row when (new.version <> old.version + 1) execute function refuse_stale_edit();
 
 -- Written before the provider is called. The id is the provider's idempotency key.
 create table payment_attempts (

@@ -74,6 +74,31 @@ create table credit_notes (
 create index on credit_notes (invoice_id);
 create index on credit_notes (garage_id, issued_on, serial);
 
+-- Numbers a document LL7-000042, after its garage. That garage's next one waits until this one commits.
+create function take_next_number() returns trigger language plpgsql as $$
+begin
+  insert into document_counters as counter values (new.garage_id, tg_argv[0], 1)
+  on conflict (garage_id, kind) do update set last_serial = counter.last_serial + 1
+  returning last_serial into new.serial;
+  select tg_argv[1] || seq || '-' || to_char(new.serial, 'FM9999000000') into new.number
+  from garages where id = new.garage_id;
+  return new;
+end $$;
+create trigger take_next_number before insert on invoices
+  for each row when (new.serial is null) execute function take_next_number('invoice', 'LL');
+create trigger take_next_number before insert on credit_notes
+  for each row when (new.serial is null) execute function take_next_number('credit_note', 'CN');
+
+create function queue_receipt() returns trigger language plpgsql as $$
+begin
+  perform graphile_worker.add_job('email-receipt', json_build_object('invoiceId', new.id, 'userId', users.id))
+  from sessions join users on users.id = user_id
+  where sessions.id = new.session_id and email_confirmed;
+  return null;
+end $$;
+create trigger queue_receipt after insert on invoices
+  for each row execute function queue_receipt();
+
 -- Kept by the triggers below, so a year's chart reads 366 rows however busy the garage is.
 create table daily_takings (
   garage_id uuid not null references garages,
