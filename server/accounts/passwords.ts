@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
 import { confirmPassword } from './credentials';
 import { redeemCode } from './emailedCodes';
-import { endSignInsOf } from './signIns';
+import { endAccessTokens, endSignInsOf } from './signIns';
 import type { UserRow } from './tables';
 import type { Caller } from './tokens';
 import { updateUser } from './users';
@@ -57,10 +57,15 @@ async function replacePassword(
   passwordHash: string,
   keepSignInId: string | null,
 ): Promise<UserRow> {
-  const { user, endedSignIns } = await db.transaction().execute(async trx => ({
-    user: await updateUser(trx, userId, { passwordHash }),
-    endedSignIns: await endSignInsOf(trx, userId, keepSignInId),
-  }));
-  endedSignIns.forEach(sockets.disconnect);
+  const { user, signInIds } = await db.transaction().execute(async trx => {
+    const changed = await updateUser(trx, userId, { passwordHash });
+    const ended = await endSignInsOf(trx, userId, keepSignInId);
+    if (!keepSignInId) {
+      return { user: changed, signInIds: ended };
+    }
+    await endAccessTokens(trx, keepSignInId);
+    return { user: changed, signInIds: [...ended, keepSignInId] };
+  });
+  signInIds.forEach(sockets.disconnect);
   return user;
 }

@@ -1,4 +1,5 @@
 import type { SignedIn, Tokens } from '@liftlane/core/api/accounts';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { ApiError } from '../http/ApiError';
@@ -95,4 +96,17 @@ export async function endSignInsOf(
     .returning('id')
     .execute();
   return ended.map(({ id }) => id);
+}
+
+/** The phone stays signed in, but has to trade its refresh token for new tokens. */
+export async function endAccessTokens(
+  db: Database,
+  signInId: string,
+): Promise<void> {
+  await db
+    .updateTable('tokenPairs')
+    // No token hashes to a UUID.
+    .set({ accessHash: sql`gen_random_uuid()` })
+    .where('signInId', '=', signInId)
+    .execute();
 }

@@ -88,7 +88,17 @@ describe('changing the password', () => {
   it('keeps this device signed in', async () => {
     const user = await server.newUser();
     await change(user);
-    expect((await user.get('/me')).id).toBe(user.id);
+    const { accessToken } = await user.post('/auth/refresh', {
+      refreshToken: user.refreshToken,
+    });
+    const me = await httpClient(server.url, accessToken).get('/me');
+    expect(me.id).toBe(user.id);
+  });
+
+  it('ends this device’s access token', async () => {
+    const user = await server.newUser();
+    await change(user);
+    expect(await refusalCode(user.get('/me'))).toBe('unauthorized');
   });
 
   it('signs other devices out', async () => {

@@ -42,7 +42,7 @@ export const ROUTE_INPUTS = {
   }),
   'DELETE /me': () => ({ password: 'not the password' }),
   'POST /me/password': () => ({
-    currentPassword: PASSWORD,
+    currentPassword: 'not the password',
     password: PASSWORD,
   }),
   'POST /me/email/code': () => ({}),
