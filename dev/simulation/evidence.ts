@@ -51,6 +51,8 @@ export interface Evidence {
   pulses: { commandId: string; controllerId: string }[];
   /** The last words of each server that ended without being killed. */
   crashes: string[];
+  /** The error behind each reply with status 500. */
+  serverErrors: string[];
 }
 
 export async function gatherEvidence(
@@ -74,6 +76,10 @@ export async function gatherEvidence(
     pulses: relays.flatMap(({ controllerId, openings }) =>
       openings.map(({ commandId }) => ({ commandId, controllerId })),
     ),
+    serverErrors: servers
+      .flatMap(server => server.output)
+      .filter(line => line.endsWith('"msg":"request failed"}'))
+      .map(line => JSON.parse(line).err.message),
     crashes: servers
       .filter(server => server.hasCrashed)
       .map(server => server.output.slice(-5).join('\n')),

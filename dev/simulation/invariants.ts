@@ -13,6 +13,7 @@ const MAY_HAVE_OPENED: Outcome[] = [
 ];
 // A killed server's last pulse can still be in the broker when its caller is cut off.
 const IN_TRANSIT_MS = 2000;
+const LOST_CONNECTION = /connect|socket|ECONNRESET|EPIPE/i;
 
 export const INVARIANTS: Record<string, Invariant> = {
   'at most one charge a stay': ({ charges }) =>
@@ -127,6 +128,9 @@ export const INVARIANTS: Record<string, Invariant> = {
   },
 
   'no server ends by itself': ({ crashes }) => crashes,
+
+  'only a lost connection causes a 500': ({ serverErrors }) =>
+    serverErrors.filter(message => !LOST_CONNECTION.test(message)),
 };
 
 /** The breaches of each invariant that has any. */

@@ -5,10 +5,10 @@ import type { Result } from './simulate';
 const EXAMPLES = 3;
 
 export function describeResult(
-  { evidence, faults, serverErrors, seconds }: Result,
+  { evidence, faults, seconds }: Result,
   breaches: Record<string, string[]>,
 ): string {
-  const { diaries, charges, invoices, pulses } = evidence;
+  const { diaries, charges, invoices, pulses, serverErrors } = evidence;
   const stays = (matches: (diary: Diary) => unknown): number =>
     diaries.filter(matches).length;
   const answers = diaries.flatMap(({ asks }) => asks.map(ask => ask.outcome));

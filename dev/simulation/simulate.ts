@@ -14,8 +14,6 @@ export interface Plan {
 export interface Result {
   evidence: Evidence;
   faults: Record<string, number>;
-  /** The error behind each reply with status 500. */
-  serverErrors: string[];
   seconds: number;
 }
 
@@ -78,9 +76,5 @@ async function runStays(plan: Plan, deployment: Deployment): Promise<Result> {
     seconds: Math.round((Date.now() - startedAt) / 1000),
     evidence: await gatherEvidence(deployment, diaries),
     faults: faults.counts,
-    serverErrors: deployment.servers
-      .flatMap(server => server.output)
-      .filter(line => line.endsWith('"msg":"request failed"}'))
-      .map(line => JSON.parse(line).err.message),
   };
 }

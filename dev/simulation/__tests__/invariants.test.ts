@@ -33,6 +33,7 @@ const sound = {
   commands: [{ id: 'command', controllerId: 'relay', status: 'acked' }],
   pulses: [pulse],
   crashes: [],
+  serverErrors: ['Connection terminated unexpectedly'],
 };
 
 const seen = change => ({ diaries: [{ ...diary, ...change }] });
@@ -87,6 +88,7 @@ it.each([
     'ends paid',
   ],
   ['a crash', { crashes: ['out of memory'] }, 'ends by itself'],
+  ['a 500 of our own making', { serverErrors: ['no result'] }, '500'],
 ])('catches %s', (_, change, invariant) => {
   expect(brokenBy(change)).toEqual([expect.stringContaining(invariant)]);
 });
