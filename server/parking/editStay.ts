@@ -60,10 +60,16 @@ export async function editStay<Result>(
   lastSeen: Stay,
   decide: Decide<Result>,
 ): Promise<Result> {
+  const edit = new StayEdit(db, lastSeen);
+  let isDecided = false;
   try {
-    return await decideAndSave(new StayEdit(db, lastSeen), decide);
+    const result = await decide(edit);
+    isDecided = true;
+    await edit.save();
+    return result;
   } catch (error) {
-    if ((error as pg.DatabaseError).code !== STALE_EDIT) {
+    // An outdated stay can also make `decide` throw, so only what it throws under the lock counts.
+    if (isDecided && (error as pg.DatabaseError).code !== STALE_EDIT) {
       throw error;
     }
     return lockAndEditStay(db, lastSeen.id, decide);
@@ -75,18 +81,10 @@ export function lockAndEditStay<Result>(
   id: string,
   decide: Decide<Result>,
 ): Promise<Result> {
-  return db
-    .transaction()
-    .execute(async trx =>
-      decideAndSave(new StayEdit(trx, await lockStay(trx, id)), decide),
-    );
-}
-
-async function decideAndSave<Result>(
-  edit: StayEdit,
-  decide: Decide<Result>,
-): Promise<Result> {
-  const result = await decide(edit);
-  await edit.save();
-  return result;
+  return db.transaction().execute(async trx => {
+    const edit = new StayEdit(trx, await lockStay(trx, id));
+    const result = await decide(edit);
+    await edit.save();
+    return result;
+  });
 }

@@ -78,3 +78,19 @@ it('refuses an exit whose stay was waived while the sensor was being read', asyn
   sensor.release();
   expect(await exit).toBe('no_session');
 });
+
+it('lets a car out whose charge was settled while the sensor was being read', async () => {
+  const { garage, driver } = await server.parked({
+    garage: { hasVehicleSensor: true },
+  });
+  await server.setPayments('lose_reply');
+  await refusalCode(driver.exit(garage));
+  await server.setPayments('approve');
+
+  const sensor = holdNextCall(server.gates, 'readLane');
+  const exit = driver.exit(garage);
+  await sensor.reached();
+  await server.runJob('settle-payments');
+  sensor.release();
+  expect((await exit).session.leftAt).not.toBeNull();
+});
