@@ -2,26 +2,22 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
 
-export interface Typeface {
-  file: Buffer;
-  font: Font;
-}
-
-/** A stretch of text that one typeface can print. */
+/** A stretch of text that one font can print. */
 export interface Run {
-  typeface: Typeface;
+  font: Font;
   text: string;
 }
 
 const MISSING_GLYPH = '□';
 
-function load(path: string): Typeface {
+function load(path: string): Font {
   const file = readFileSync(
     createRequire(import.meta.url).resolve(`@expo-google-fonts/${path}`),
   );
-  return { file, font: create(file) as Font };
+  return create(file) as Font;
 }
 
+// Shared by every document, because reading a font's tables takes far longer than laying out a page.
 const REGULAR = load('inter/400Regular/Inter_400Regular.ttf');
 const BOLD = load('inter/700Bold/Inter_700Bold.ttf');
 const CHINESE_AND_JAPANESE = load(
@@ -33,14 +29,14 @@ export function splitIntoRuns(text: string, bold: boolean): Run[] {
   const preferred = bold ? BOLD : REGULAR;
   const runs: Run[] = [];
   for (const character of text) {
-    const found = [preferred, CHINESE_AND_JAPANESE].find(({ font }) =>
+    const found = [preferred, CHINESE_AND_JAPANESE].find(font =>
       font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
     );
     const next = found
-      ? { typeface: found, text: character }
-      : { typeface: preferred, text: MISSING_GLYPH };
+      ? { font: found, text: character }
+      : { font: preferred, text: MISSING_GLYPH };
     const last = runs.at(-1);
-    if (last?.typeface === next.typeface) {
+    if (last?.font === next.font) {
       last.text += next.text;
     } else {
       runs.push(next);

@@ -1,4 +1,4 @@
-import { splitIntoRuns } from './fonts';
+import { type Run, splitIntoRuns } from './fonts';
 
 interface TextBox {
   x: number;
@@ -21,9 +21,12 @@ export function writeText(
 ): void {
   const { size, bold = false, color = '#111111', align = 'left' } = box;
   pdf.fontSize(size).fillColor(color);
+  // pdfkit takes a parsed font, though its types do not say so yet.
+  const inFont = ({ font }: Run): PDFKit.PDFDocument =>
+    pdf.font(font as unknown as Buffer);
   const widthOf = (part: string): number =>
     splitIntoRuns(part, bold).reduce(
-      (sum, run) => sum + pdf.font(run.typeface.file).widthOfString(run.text),
+      (sum, run) => sum + inFont(run).widthOfString(run.text),
       0,
     );
 
@@ -32,7 +35,7 @@ export function writeText(
   for (const line of wrap(text, part => widthOf(part) <= box.width)) {
     let x = box.x + (box.width - widthOf(line)) * SPACE_BEFORE[align];
     for (const run of splitIntoRuns(line, bold)) {
-      pdf.font(run.typeface.file).text(run.text, x, y + size, {
+      inFont(run).text(run.text, x, y + size, {
         lineBreak: false,
         baseline: 'alphabetic',
       });
