@@ -16,7 +16,24 @@ import { getInvoice } from '../invoices/invoices';
 import type { Stay } from '../parking/tables';
 import { showTimes } from '../parking/views';
 
-type DeskRow = Stay & { driverName: string; attention: Attention | null };
+// Leaves out the tariff, which is most of a row.
+const LISTED_COLUMNS = [
+  'seq',
+  'garageId',
+  'status',
+  'plate',
+  'startedAt',
+  'endedAt',
+  'leftAt',
+  'amountCents',
+  'refundedCents',
+] as const;
+
+type DeskRow = Pick<Stay, 'id' | (typeof LISTED_COLUMNS)[number]> & {
+  currency: string;
+  driverName: string;
+  attention: Attention | null;
+};
 
 const MINUTES_TO_LEAVE = 15;
 const LONG_STAY_MINUTES = 3 * MINUTES_PER_DAY;
@@ -39,17 +56,18 @@ function attention(now: Date): RawBuilder<Attention | null> {
 
 export function countStays(
   { db, clock }: Context,
-  garageId: string,
-): Promise<{ parked: number; needAttention: number }> {
+  garageIds: string[],
+): Promise<{ garageId: string; parked: number; needAttention: number }[]> {
   return db
     .selectFrom('sessions')
     .select(({ fn }) => [
+      'garageId',
       fn.countAll<number>().filterWhere(IS_PARKED).as('parked'),
       fn.count<number>(attention(clock.now())).as('needAttention'),
     ])
-    .where('garageId', '=', garageId)
-    .where(sql<boolean>`in_progress`)
-    .executeTakeFirstOrThrow();
+    .where(sql<boolean>`in_progress and garage_id = any(${garageIds})`)
+    .groupBy('garageId')
+    .execute();
 }
 
 export async function listDeskStays(
@@ -83,6 +101,7 @@ export async function getDeskStay(
 ): Promise<DeskStayDetail> {
   const { db } = context;
   const row = await deskRows(context, garage)
+    .select(['tariff', 'invoiceId'])
     .where('sessions.id', '=', stayId)
     .executeTakeFirstOrThrow();
   const unknownRefund = await db
@@ -106,8 +125,10 @@ function deskRows(
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'userId')
-    .selectAll('sessions')
     .select([
+      'sessions.id',
+      ...LISTED_COLUMNS,
+      sql<string>`tariff ->> 'currency'`.as('currency'),
       'users.name as driverName',
       attention(clock.now()).as('attention'),
     ])
@@ -115,5 +136,5 @@ function deskRows(
 }
 
 function showDeskStay(row: DeskRow, garage: GarageRow): DeskStay {
-  return { ...row, ...showTimes(row, garage), currency: row.tariff.currency };
+  return { ...row, ...showTimes(row, garage) };
 }

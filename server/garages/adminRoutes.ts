@@ -12,7 +12,7 @@ import { newestFirst } from '../database/paging';
 import { type Api, originOf } from '../http/api';
 import { changeGarage, createGarage } from './garages';
 import { getOperatedGarage, operatedGarages } from './team';
-import { showToOperator } from './views';
+import { showAllToOperator, showToOperator } from './views';
 
 export function garageAdminRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -33,10 +33,10 @@ export function garageAdminRoutes(api: Api, context: Context): void {
         'garages',
         request.query,
       );
-      const items = await Promise.all(
-        page.items.map(garage =>
-          showToOperator(context, garage, originOf(request)),
-        ),
+      const items = await showAllToOperator(
+        context,
+        page.items,
+        originOf(request),
       );
       return { ...page, items };
     },

@@ -75,11 +75,15 @@ function isEarned(special: Special, entry: LocalMoment): boolean {
 
 /** In order, with those that touch or overlap joined into one. */
 function openSpans(hours: HoursRow[], today: number): Span[] {
-  const spans = NEARBY_DAYS.flatMap(day =>
-    hours
-      .filter(row => row.weekday === (today + day + 7) % 7)
-      .map(row => spanOf(row, day * MINUTES_PER_DAY)),
-  ).sort((a, b) => a.start - b.start);
+  const spans: Span[] = [];
+  for (const day of NEARBY_DAYS) {
+    for (const row of hours) {
+      if (row.weekday === (today + day + 7) % 7) {
+        spans.push(spanOf(row, day * MINUTES_PER_DAY));
+      }
+    }
+  }
+  spans.sort((a, b) => a.start - b.start);
 
   const joined: Span[] = [];
   for (const span of spans) {

@@ -4,21 +4,52 @@ import type { Dayjs } from 'dayjs';
 
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
-// dayjs's timezone plugin builds a new formatter on every call, which is too slow for a list of garages.
-const offsetFormats = new Map<string, Intl.DateTimeFormat>();
+const MAX_REMEMBERED_DAYS = 4000;
 
-export function utcOffsetAt(instant: Date | number, timeZone: string): number {
-  let format = offsetFormats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en', {
+/** Asking Intl is slow, and dayjs's timezone plugin slower still, for a list in which every row needs several offsets. */
+class Zone {
+  private readonly format: Intl.DateTimeFormat;
+  private readonly offsetsByDay = new Map<number, number>();
+
+  constructor(timeZone: string) {
+    this.format = new Intl.DateTimeFormat('en', {
       timeZone,
       timeZoneName: 'longOffset',
     });
-    offsetFormats.set(timeZone, format);
   }
-  const [, sign, hours = 0, minutes = 0] =
-    /GMT([+-])(\d\d):(\d\d)/.exec(format.format(instant)) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+
+  offsetAt(ms: number): number {
+    const day = Math.floor(ms / MS_PER_DAY);
+    const offset = this.offsetAsDayBegins(day);
+    const clocksChange = offset !== this.offsetAsDayBegins(day + 1);
+    return clocksChange ? this.askIntl(ms) : offset;
+  }
+
+  private offsetAsDayBegins(day: number): number {
+    let offset = this.offsetsByDay.get(day);
+    if (offset === undefined) {
+      if (this.offsetsByDay.size === MAX_REMEMBERED_DAYS) {
+        this.offsetsByDay.clear();
+      }
+      offset = this.askIntl(day * MS_PER_DAY);
+      this.offsetsByDay.set(day, offset);
+    }
+    return offset;
+  }
+
+  private askIntl(ms: number): number {
+    const [, sign, hours = 0, minutes = 0] =
+      /GMT([+-])(\d\d):(\d\d)/.exec(this.format.format(ms)) ?? [];
+    return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  }
+}
+
+const zones = new Map<string, Zone>();
+
+export function utcOffsetAt(instant: Date | number, timezone: string): number {
+  const zone = zones.get(timezone) ?? new Zone(timezone);
+  zones.set(timezone, zone);
+  return zone.offsetAt(instant.valueOf());
 }
 
 export function wallClockAt(instant: Date, timezone: string): Dayjs {

@@ -5,24 +5,44 @@ import type {
 } from '@liftlane/core/api/garages';
 import { addMinutes, MINUTES_PER_DAY } from '@liftlane/core/duration';
 import type { Context } from '../context';
-import { countStays } from '../desk/stayLists';
 import { chargeFor } from '../parking/price';
 import { photoUrl } from '../photos/photos';
+import { readCounts } from './counts';
 import type { FoundGarage } from './finder';
 import { openingAt, tariffAt } from './schedule';
 import type { GarageRow } from './tables';
 
-export function showGarage(
+type Place = Pick<Garage, keyof Garage & keyof GarageListing>;
+
+/** What a list row and the detail have in common. */
+function showPlace(
   { clock }: Context,
   garage: GarageRow,
   origin: string,
-): Garage {
+): Place {
+  const { id, name, address, city, lat, lon } = garage;
   const [coverId] = garage.photoIds;
   return {
-    ...garage,
-    ...openingAt(garage, clock.now()),
-    addedAt: garage.addedAt.toISOString(),
+    id,
+    name,
+    address,
+    city,
+    lat,
+    lon,
     thumbnail: coverId ? photoUrl(origin, coverId, 'small') : null,
+    ...openingAt(garage, clock.now()),
+  };
+}
+
+export function showGarage(
+  context: Context,
+  garage: GarageRow,
+  origin: string,
+): Garage {
+  return {
+    ...garage,
+    ...showPlace(context, garage, origin),
+    addedAt: garage.addedAt.toISOString(),
     photos: garage.photoIds.map(id => photoUrl(origin, id, 'large')),
   };
 }
@@ -36,7 +56,7 @@ export function showListing(
   const now = context.clock.now();
   const { tiers, currency, dailyMaxCents } = garage.rates;
   return {
-    ...showGarage(context, garage, origin),
+    ...showPlace(context, garage, origin),
     route,
     currency,
     firstRate: tiers[0] ?? {
@@ -59,29 +79,26 @@ export async function showToOperator(
   garage: GarageRow,
   origin: string,
 ): Promise<OperatedGarage> {
-  const [stays, gates] = await Promise.all([
-    countStays(context, garage.id),
-    context.db
-      .selectFrom('gates')
-      .select(['direction', 'controllerId'])
-      .where('garageId', '=', garage.id)
-      .where('active', '=', true)
-      .execute(),
-  ]);
-  return {
+  const [shown] = await showAllToOperator(context, [garage], origin);
+  return shown as OperatedGarage;
+}
+
+export async function showAllToOperator(
+  context: Context,
+  garages: GarageRow[],
+  origin: string,
+): Promise<OperatedGarage[]> {
+  const countsOf = await readCounts(
+    context,
+    garages.map(({ id }) => id),
+  );
+  return garages.map(garage => ({
     ...garage,
     ...showGarage(context, garage, origin),
     gallery: garage.photoIds.map(id => ({
       id,
       thumbnail: photoUrl(origin, id, 'small'),
     })),
-    counts: {
-      ...stays,
-      entryGates: gates.filter(gate => gate.direction === 'entry').length,
-      exitGates: gates.filter(gate => gate.direction === 'exit').length,
-      offlineGates: gates.filter(
-        gate => !context.gates.isOnline(gate.controllerId),
-      ).length,
-    },
-  };
+    counts: countsOf(garage.id),
+  }));
 }

@@ -12,10 +12,10 @@ import Fastify, {
 } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import manifest from '../package.json';
 import { notFound } from './ApiError';
 import { replyWithError } from './replyWithError';
@@ -45,7 +45,11 @@ export async function createApi(
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  // The type provider's own serialiser runs a schema backwards, which zod cannot compile.
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return reply => JSON.stringify(compiled.parse(reply));
+  });
   api.setErrorHandler(replyWithError);
   api.setNotFoundHandler(() => {
     throw notFound();

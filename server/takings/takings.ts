@@ -1,5 +1,9 @@
 import type { Period, Takings } from '@liftlane/core/api/takings';
-import dayjs from 'dayjs';
+import {
+  addMinutes,
+  MINUTES_PER_DAY,
+  minutesBetween,
+} from '@liftlane/core/duration';
 import type { Database } from '../database/connect';
 import type { GarageRow } from '../garages/tables';
 import type { DocumentKind, InvoiceTables } from '../invoices/tables';
@@ -68,8 +72,11 @@ function summarise(
 }
 
 function daysOf({ from, to }: Period): string[] {
-  const first = dayjs(from);
-  return Array.from({ length: dayjs(to).diff(first, 'day') + 1 }, (_, index) =>
-    first.add(index, 'day').format('YYYY-MM-DD'),
+  const first = new Date(from);
+  const length = minutesBetween(first, new Date(to)) / MINUTES_PER_DAY + 1;
+  return Array.from({ length }, (_, index) =>
+    addMinutes(first, index * MINUTES_PER_DAY)
+      .toISOString()
+      .slice(0, 10),
   );
 }
