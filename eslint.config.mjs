@@ -27,6 +27,8 @@ export default defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      // RTK Query marks an endpoint that takes no argument with `void`.
+      '@typescript-eslint/no-invalid-void-type': 'off',
     },
   },
   {

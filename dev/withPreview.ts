@@ -1,8 +1,11 @@
+import { createServer } from 'vite';
+import { previewConfig, proxyTo } from './previewConfig';
 import { printWelcome, startDevApi } from './startDevApi';
-import { startPreview } from './startPreview';
-
-const PREVIEW_PORT = 5173;
 
 const api = await startDevApi();
-const preview = await startPreview(api, PREVIEW_PORT);
-printWelcome(api, preview.url);
+const vite = await createServer({
+  ...previewConfig,
+  server: { host: api.hostname, proxy: proxyTo(api) },
+});
+const { resolvedUrls } = await vite.listen();
+printWelcome(api, resolvedUrls?.local[0] ?? resolvedUrls?.network[0]);

@@ -25,6 +25,15 @@ export function InvoiceBill({
       subtitle={t('invoice.numbered', { number: invoice.number })}
       pill={<StayPill stay={stay} />}
     >
+      <QuoteRows quote={invoice} />
+      {creditNotes.map(({ id, number, totalCents }) => (
+        <AmountRow
+          key={id}
+          label={t('invoice.creditNote', { number })}
+          amount={formatMoney(-totalCents, invoice.currency)}
+        />
+      ))}
+      <TearLine />
       <BillRow label={t('bill.driver')} value={invoice.driverName} />
       <BillRow label={t('bill.vehicle')} value={invoice.plate} />
       <BillRow
@@ -40,16 +49,6 @@ export function InvoiceBill({
         value={formatDuration(invoice.minutes)}
       />
       <BillRow label={t('bill.card')} value={invoice.cardLabel} />
-      <TearLine />
-      <QuoteRows quote={invoice} />
-      {creditNotes.length > 0 && <TearLine />}
-      {creditNotes.map(({ id, number, totalCents }) => (
-        <AmountRow
-          key={id}
-          label={t('invoice.creditNote', { number })}
-          amount={formatMoney(-totalCents, invoice.currency)}
-        />
-      ))}
     </Bill>
   );
 }

@@ -58,7 +58,7 @@ export function DateField({
         onPress={() => setOpensOn(current?.toDate() ?? new Date())}
         style={[styles.box, fieldState.invalid && styles.invalid]}
       >
-        <Icon name="calendar-outline" />
+        {mode === 'datetime' && <Icon name="calendar-outline" />}
         <AppText color={shown ? 'text' : 'secondaryText'}>{text}</AppText>
       </Springy>
       {opensOn && (

@@ -79,14 +79,11 @@ export const parking = {
   gate: {
     open: 'Open the gate',
     title: { entry: 'Entering', exit: 'Leaving', debt: 'Payment' },
-    headline: {
-      paying: 'Taking payment…',
-      opening: 'Gate opening…',
-      reconnecting: 'Reconnecting…',
-      through: 'Gate open',
-      through_debt: 'Paid',
-      stopped: 'That did not reach the garage. Please try again',
-    },
+    through: { entry: 'Drive in', exit: 'Drive out', debt: 'Paid' },
+    paying: 'Taking payment…',
+    opening: 'Gate opening…',
+    reconnecting: 'Reconnecting…',
+    stopped: 'That did not reach the garage. Please try again',
     reconnectingHint:
       'If the gate opens, drive on. You will not be charged twice.',
     alreadyPaid:

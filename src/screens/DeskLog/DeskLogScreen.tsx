@@ -9,6 +9,7 @@ import { Fact } from '../../components/Fact';
 import { Frame } from '../../components/Frame';
 import type { IconName } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
+import { useFormats } from '../../hooks/useFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDeskLogInfiniteQuery } from '../../services/desk';
 

@@ -25,10 +25,13 @@ export function GateOpeningScreen({
     progress: { step, failure },
     retry,
   } = usePassage(passage);
-  const context = passage.payload ? passage.direction : 'debt';
-  const title = t(`gate.title.${context}`);
-  const headline = failure?.message ?? t(`gate.headline.${step}`, { context });
-  const isAnswered = step === 'through' || step === 'stopped';
+  const errand = passage.payload ? passage.direction : 'debt';
+  const isThrough = step === 'through';
+  const isAnswered = isThrough || step === 'stopped';
+  const title = t(`gate.title.${errand}`);
+  const headline =
+    failure?.message ??
+    t(isThrough ? `gate.through.${errand}` : `gate.${step}`);
 
   usePreventRemove(!isAnswered, () => {});
 
@@ -49,11 +52,11 @@ export function GateOpeningScreen({
     }
   });
   useEffect(() => {
-    if (step === 'through') {
+    if (isThrough) {
       const timer = setTimeout(() => moveOn(), SHOW_OPEN_GATE_MS);
       return () => clearTimeout(timer);
     }
-  }, [step]);
+  }, [isThrough]);
 
   if (failure) {
     return (
@@ -66,7 +69,6 @@ export function GateOpeningScreen({
       />
     );
   }
-  const isThrough = step === 'through';
   return (
     <ScrollFrame
       title={title}

@@ -1,7 +1,7 @@
 import { MAX_TIERS } from '@liftlane/core/api/pricing';
 import { typedPrice } from '@liftlane/core/typed';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
