@@ -23,7 +23,12 @@ export function startSlowWorkers(): SlowWorkers {
     workerType: 'process',
     minWorkers: 1,
     maxWorkers: 2,
-    forkOpts: { serialization: 'advanced', execArgv: process.execArgv },
+    forkOpts: {
+      serialization: 'advanced',
+      // On Linux, `os.setPriority` would miss the threads that hash passwords and resize photos.
+      execPath: 'nice',
+      execArgv: ['-n', '10', process.execPath, ...process.execArgv],
+    },
   });
   return {
     async run(name, ...input) {
