@@ -13,7 +13,7 @@ const ROW_LENGTH = 3;
 const UNREACHED = 0xffff;
 
 /** After this much work, a build lets waiting requests go first. */
-const TURN_MS = 1;
+const TURN_MS = 0.2;
 
 /** Edges this alike in distance from the driver are the same road, as its two directions are. */
 const SAME_ROAD_METERS = 0.01;

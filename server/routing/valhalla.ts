@@ -13,6 +13,9 @@ export const COSTING = {
   costing_options: { auto: { gate_penalty: 0, gate_cost: 0 } },
 } as const;
 
+/** Each of Node's four pool threads keeps its own, of up to a gigabyte by default. */
+const TILE_CACHE_BYTES = 64_000_000;
+
 /** Valhalla's generator of settings needs Python. It refuses to start without these, used or not. */
 const SERVICE_CONFIG: ValhallaConfig = {
   logging: { type: '' },
@@ -76,7 +79,10 @@ export async function openValhalla(options: RoadDataOptions): Promise<Actor> {
   const tileDir = await prepareTiles(options);
   const actor =
     actorsByTileDir.get(tileDir) ??
-    new Actor({ ...SERVICE_CONFIG, mjolnir: { tile_dir: tileDir } });
+    new Actor({
+      ...SERVICE_CONFIG,
+      mjolnir: { tile_dir: tileDir, max_cache_size: TILE_CACHE_BYTES },
+    });
   actorsByTileDir.set(tileDir, actor);
   return actor;
 }
