@@ -5,14 +5,19 @@ import type { GarageRow } from './tables';
 
 export interface CatalogEntry {
   garage: GarageRow;
-  nameKey: string;
-  cityKey: string;
+  /** The name and the city, as search sees them. */
+  searchText: string;
+  /** Sorts by name, and is unique. */
+  sortKey: string;
 }
 
 /** The active garages by id, held in memory. Each read checks for an edit on any server, so it is never stale. */
 export interface Catalog {
   read(): Promise<Map<string, CatalogEntry>>;
 }
+
+// Short enough for a cursor, in any script.
+const SORTED_LETTERS = 100;
 
 export function createCatalog(db: Database, router: Router): Catalog {
   let loadedVersion = -1;
@@ -27,16 +32,7 @@ export function createCatalog(db: Database, router: Router): Catalog {
     // A later version may have been loaded while this one was on its way.
     if (version > loadedVersion) {
       loadedVersion = version;
-      entries = new Map(
-        garages.map(garage => [
-          garage.id,
-          {
-            garage,
-            nameKey: searchKey(garage.name),
-            cityKey: searchKey(garage.city),
-          },
-        ]),
-      );
+      entries = new Map(garages.map(garage => [garage.id, toEntry(garage)]));
       router.setDestinations(garages);
     }
   }
@@ -52,5 +48,14 @@ export function createCatalog(db: Database, router: Router): Catalog {
       }
       return entries;
     },
+  };
+}
+
+function toEntry(garage: GarageRow): CatalogEntry {
+  const name = searchKey(garage.name);
+  return {
+    garage,
+    searchText: `${name} ${searchKey(garage.city)}`,
+    sortKey: `${[...name].slice(0, SORTED_LETTERS).join('')}\n${garage.id}`,
   };
 }

@@ -11,36 +11,37 @@ export interface FoundGarage {
   route: Route | null;
 }
 
+/** A garage's place in the list. A cursor is the rank of the last one shown. */
+interface Rank {
+  meters: number;
+  sortKey: string;
+}
+
+const BEFORE_ALL: Rank = { meters: 0, sortKey: '' };
+
 /** Nearest by road first, or by name without a position. */
 export async function findGarages(
   { catalog, router }: Context,
   query: GarageQuery,
 ): Promise<Page<FoundGarage>> {
   const entries = await catalog.read();
-  const words = searchKey(query.q ?? '').split(/[\s,]+/);
+  const words = searchKey(query.q ?? '').match(/[^\s,]+/g) ?? [];
   const routeTo = routesFrom(router, query);
-  const after = query.cursor ? rankIn(query.cursor) : '';
+  const after = query.cursor ? rankIn(query.cursor) : BEFORE_ALL;
 
   const remaining = [...entries.values()]
-    .filter(({ nameKey, cityKey }) =>
-      words.every(word => nameKey.includes(word) || cityKey.includes(word)),
-    )
-    .map(({ garage, nameKey }) => {
+    .filter(({ searchText }) => words.every(word => searchText.includes(word)))
+    .map(({ garage, sortKey }) => {
       const route = routeTo(garage);
-      // A rank is text that sorts in list order, so it also serves as the cursor.
-      const order = route ? String(route.meters).padStart(9, '0') : nameKey;
-      return { garage, route, rank: `${order}\n${garage.id}` };
+      return { garage, route, meters: route?.meters ?? 0, sortKey };
     })
-    .filter(({ rank }) => rank > after)
-    .sort((a, b) => (a.rank < b.rank ? -1 : 1));
+    .filter(rank => compareRanks(rank, after) > 0)
+    .sort(compareRanks);
 
   const items = remaining.slice(0, query.limit);
   const last = items.at(-1);
   const hasMore = last && remaining.length > items.length;
-  return {
-    items,
-    nextCursor: hasMore ? Buffer.from(last.rank).toString('base64url') : null,
-  };
+  return { items, nextCursor: hasMore ? cursorFor(last) : null };
 }
 
 export async function getListedGarage(
@@ -63,10 +64,22 @@ export function routesFrom(
     : router.from({ lat, lon });
 }
 
-function rankIn(cursor: string): string {
-  const rank = Buffer.from(cursor, 'base64url').toString();
-  if (!/\n[\da-f-]{36}$/.test(rank)) {
+function compareRanks(a: Rank, b: Rank): number {
+  return (
+    a.meters - b.meters ||
+    Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey)
+  );
+}
+
+function cursorFor({ meters, sortKey }: Rank): string {
+  return Buffer.from(`${meters} ${sortKey}`).toString('base64url');
+}
+
+function rankIn(cursor: string): Rank {
+  const text = Buffer.from(cursor, 'base64url').toString();
+  const [, meters, sortKey] = /^(\d+) (.*\n[\da-f-]{36})$/s.exec(text) ?? [];
+  if (!sortKey) {
     throw invalidField('cursor', 'Use the nextCursor of the page before');
   }
-  return rank;
+  return { meters: Number(meters), sortKey };
 }

@@ -115,3 +115,21 @@ describe('a garage', () => {
     expect(fields).toEqual({ to: 'A stay cannot end before it starts' });
   });
 });
+
+it('pages one by one through garages with the same long name and place', async () => {
+  const twin = {
+    operator: near.operator,
+    name: '강'.repeat(100),
+    city: 'Twin',
+  };
+  const twins = await Promise.all([1, 2, 3].map(() => server.newGarage(twin)));
+  const seen = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await driver.get(
+      `/garages?${HERE}&q=twin&limit=1&cursor=${cursor}`,
+    );
+    seen.push(page.items[0].id);
+    cursor = page.nextCursor;
+  }
+  expect(seen).toEqual(twins.map(({ id }) => id).sort());
+});
