@@ -70,6 +70,9 @@ async function sendOnce(
     }
     return { error: { code: 'unreachable' } };
   }
-  query.dispatch(requestAnswered());
+  // A 401 is only half an answer. Counting it would flip us online, and refetch everything, on each lost refresh.
+  if (refusal?.code !== 'unauthorized') {
+    query.dispatch(requestAnswered());
+  }
   return refusal ? { error: refusal } : { data };
 }

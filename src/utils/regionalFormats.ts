@@ -23,7 +23,6 @@ export interface RegionalFormats {
   height(centimetres: number): string;
   /** From HH:MM. */
   clockTime(time: string): string;
-  time(instant: Instant, utcOffsetMinutes: number): string;
   dayAndTime(instant: Instant, utcOffsetMinutes: number): string;
   dateAndTime(instant: Instant, utcOffsetMinutes: number): string;
 }
@@ -50,7 +49,6 @@ export function regionalFormats(country: string): RegionalFormats {
         : `${(centimetres / 100).toFixed(2)} m`;
     },
     clockTime: text => wallClock(`2000-01-01T${text}`, 0).format(time),
-    time: (instant, offset) => wallClock(instant, offset).format(time),
     dayAndTime: (instant, offset) =>
       wallClock(instant, offset).format(`MMM\u00a0D, ${time}`),
     dateAndTime: (instant, offset) =>

@@ -1,20 +1,13 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { writeDemoRoads } from '../../dev/demo/city/roadData';
 import { DEMO_POSITION } from '../../dev/demo/city/streets';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { seedOnce } from '../../dev/demo/seed';
-import { createLogger } from '../../server/http/logger';
-import { startRouter } from '../../server/routing/startRouter';
+import { startDemoRouter } from '../support/demoRouter';
 import { useServer } from '../support/useServer';
 import { LONG_GARAGE } from './longNames';
 import { LARGE_PHONE, SMALL_PHONE, usePreview } from './usePreview';
 
-const router = await startRouter({
-  roadData: await writeDemoRoads('.cache'),
-  cacheDir: '.cache',
-  log: createLogger('error'),
-});
-const server = useServer({ router });
+const server = useServer({ router: await startDemoRouter() });
 const preview = usePreview(server);
 const [demoDriver] = DEMO_LOGINS.drivers;
 
