@@ -9,7 +9,7 @@ export const SESSION_STATUSES = [
 export type SessionStatus = (typeof SESSION_STATUSES)[number];
 
 /** An open session has begun and is not yet paid for or waived. */
-export const OPEN_STATUSES: SessionStatus[] = [
+const OPEN_STATUSES: SessionStatus[] = [
   'active',
   'pending_payment',
   'payment_failed',

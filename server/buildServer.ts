@@ -1,7 +1,7 @@
 import type { Context, ServerParts } from './context';
 import { createPool, openDatabase } from './database/connect';
 import { migrate } from './database/migrate';
-import { createCatalog } from './garages/catalog';
+import { createCatalog, watchCatalog } from './garages/catalog';
 import { type Api, createApi } from './http/api';
 import { createMetrics } from './http/metrics';
 import { createThrottles } from './http/throttles';
@@ -36,11 +36,11 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
 
   addRoutes(api, context);
   listenForUnawaitedAcks(context);
-  // Reading the garages starts the work on their routes before the first driver asks.
-  await context.catalog.read();
   const jobs = await startJobs(context);
+  const stopWatching = watchCatalog(context.catalog, parts.log);
 
   api.addHook('onClose', async () => {
+    stopWatching();
     await jobs.stop();
     await db.destroy();
   });

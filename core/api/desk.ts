@@ -53,7 +53,7 @@ export const deskQuerySchema = pageQuerySchema.extend({
 });
 export type DeskQuery = z.infer<typeof deskQuerySchema>;
 
-export const reasonSchema = requiredLine(200, 'Say why, for the log');
+const reasonSchema = requiredLine(200, 'Say why, for the log');
 
 export const manualOpeningSchema = z.object({
   reason: reasonSchema,

@@ -6,7 +6,7 @@ import { clockTimeSchema, weekdaySchema } from './hours';
 export const MAX_TIERS = 200;
 export const MAX_SPECIALS = 20;
 
-export const priceSchema = z
+const priceSchema = z
   .int('Enter a price')
   .min(0, 'A price cannot be negative')
   .max(100_000_000, 'That price is too high');

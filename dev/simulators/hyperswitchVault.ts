@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, findRecord } from './hyperswitchErrors';
 
 export const APPROVING_CARD = '4242424242424242';
-export const DECLINING_CARD = '4000000000000002';
+const DECLINING_CARD = '4000000000000002';
 
 interface Card {
   id: string;

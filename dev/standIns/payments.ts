@@ -16,7 +16,7 @@ interface CardSetup {
 
 export const APPROVED_CARD = '4242424242424242';
 /** Saves like any other, and then every charge on it is declined. */
-export const DECLINED_CARD = '4000000000000002';
+const DECLINED_CARD = '4000000000000002';
 
 function txnIdOf(id: string): string {
   return `txn_${id.replaceAll('-', '').slice(0, 20)}`;

@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import type { Database } from '../database/connect';
 import type { Router } from '../routing/Router';
 import { searchKey } from './searchKey';
@@ -18,6 +19,8 @@ export interface Catalog {
 
 // Short enough for a cursor, in any script.
 const SORTED_LETTERS = 100;
+
+const WATCH_EVERY_MS = 1000;
 
 export function createCatalog(db: Database, router: Router): Catalog {
   let loadedVersion = -1;
@@ -49,6 +52,18 @@ export function createCatalog(db: Database, router: Router): Catalog {
       return entries;
     },
   };
+}
+
+/** Starts the work on a garage's routes before the first driver asks, whichever server added it. Returns a function that stops it. */
+export function watchCatalog(catalog: Catalog, log: Logger): () => void {
+  const timer = setInterval(() => {
+    catalog
+      .read()
+      .catch((err: unknown) =>
+        log.warn({ err }, 'could not check for edited garages'),
+      );
+  }, WATCH_EVERY_MS);
+  return () => clearInterval(timer);
 }
 
 function toEntry(garage: GarageRow): CatalogEntry {

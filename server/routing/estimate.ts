@@ -8,9 +8,9 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const METERS_PER_SECOND = 8;
 
 /** Even a driver at the door has to pull in, and a distance of 0 reads as a fault. */
-export const MIN_METERS = 10;
+const MIN_METERS = 10;
 
-export function straightLineMeters(from: Position, to: Position): number {
+function straightLineMeters(from: Position, to: Position): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(from.lat * RADIANS_PER_DEGREE) *

@@ -4,6 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { describeFailure } from '../services/failure';
 
+// A toast covers the top of the screen, and good news is quickly read.
+const SHOWN_MS = { success: 1800, error: 5000 };
+
 interface Toaster {
   success: (message: string) => void;
   problem: (message: string) => void;
@@ -11,7 +14,7 @@ interface Toaster {
 }
 
 function show(type: 'success' | 'error', message: string): void {
-  Toast.show({ type, text1: message });
+  Toast.show({ type, text1: message, visibilityTime: SHOWN_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

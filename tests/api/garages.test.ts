@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { refusal, useServer } from '../support/useServer';
 
 const server = useServer();
@@ -132,4 +132,14 @@ it('pages one by one through garages with the same long name and place', async (
     cursor = page.nextCursor;
   }
   expect(seen).toEqual(twins.map(({ id }) => id).sort());
+});
+
+it('prepares the routes to a new garage before anyone lists it', async () => {
+  const setDestinations = vi.spyOn(server.context.router, 'setDestinations');
+
+  const { id } = await server.newGarage();
+
+  await expect
+    .poll(() => setDestinations.mock.lastCall?.[0], { timeout: 10_000 })
+    .toContainEqual(expect.objectContaining({ id }));
 });

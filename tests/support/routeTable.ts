@@ -173,7 +173,7 @@ export const ROUTE_INPUTS = {
 };
 
 /** The id of the thing that a route acts on. */
-export function idFor(route, { garage, driver, session, invoice }) {
+function idFor(route, { garage, driver, session, invoice }) {
   const things = {
     garages: garage,
     gates: garage.exit,
