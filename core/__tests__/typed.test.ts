@@ -125,14 +125,13 @@ it.each([
   expect(typedHeight.parse(text)).toBe(centimetres);
 });
 
-test.each([
-  '41.8866, -87.6303',
-  '(41.8866 −87.6303)',
-  '41,8866° N, 87,6303° W',
-])('reads the position %s', text => {
-  expect(typedPosition.parse(text)).toEqual({ lat: 41.8866, lon: -87.6303 });
-});
+it.each(['41.8866, -87.6303', '(41.8866 −87.6303)', '41,8866° N, 87,6303° W'])(
+  'reads the position %s',
+  text => {
+    expect(typedPosition.parse(text)).toEqual({ lat: 41.8866, lon: -87.6303 });
+  },
+);
 
-test.each(['', '41,87', '141.5, 12.5'])('refuses the position "%s"', text => {
+it.each(['', '41,87', '141.5, 12.5'])('refuses the position "%s"', text => {
   expect(typedPosition.safeParse(text).success).toBe(false);
 });
