@@ -12,8 +12,6 @@ const SOURCE_PACKAGES = [
 /** The app's tests, once as each platform. Vitest runs all the others. */
 module.exports = {
   testTimeout: 120_000,
-  // RTK Query's cache timers run on for a minute after the last test.
-  forceExit: true,
   projects: ['ios', 'android'].map(platform => ({
     displayName: platform,
     preset: '@react-native/jest-preset',
@@ -21,6 +19,7 @@ module.exports = {
     roots: ['src', 'tests/app'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./tests/app/support/stopTimers.ts'],
     transformIgnorePatterns: [
       `node_modules/(?!(${SOURCE_PACKAGES.join('|')})/)`,
     ],
