@@ -28,7 +28,7 @@ test('shows the cached session, its elapsed time and "Offline" after a restart',
   const { network, restart } = await openParked();
 
   network.goDown();
-  restart();
+  await restart();
 
   await waitFor(() =>
     expect(screen.getByTestId('session-card')).toHaveTextContent(
@@ -40,7 +40,7 @@ test('shows the cached session, its elapsed time and "Offline" after a restart',
 test('keeps History through a restart with no network', async () => {
   const { network, restart } = await openParked();
   network.goDown();
-  restart();
+  await restart();
 
   await openTab('History');
 
@@ -64,7 +64,7 @@ test('stops scanning while offline, and starts again by itself', async () => {
 test('scans from a cold start while every other request hangs', async () => {
   const { network, restart, garage } = await openParked();
   network.fate = call => call !== 'POST /scan/preview' && 'stall';
-  restart();
+  await restart();
   await screen.findByTestId('session-card');
 
   await scan(garage.exit);
@@ -105,7 +105,7 @@ describe('an expired access token', () => {
       call === 'POST /auth/refresh'
         ? refreshFate
         : authorization.endsWith(accessToken) && 'spoil_token';
-    app.restart();
+    await app.restart();
     return app;
   }
 

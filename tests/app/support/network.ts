@@ -22,8 +22,13 @@ export async function startNetwork(serverUrl) {
       connections.forEach(connection => connection.destroy());
     },
     close() {
-      network.goDown();
+      connections.forEach(connection => connection.destroy());
       proxy.close();
+    },
+    /** Takes a new address each time. */
+    async open() {
+      await once(proxy.listen(0, '127.0.0.1'), 'listening');
+      network.url = `http://127.0.0.1:${proxy.address().port}`;
     },
   };
 
@@ -46,11 +51,9 @@ export async function startNetwork(serverUrl) {
             reply.destroy();
             network.goDown();
           } else {
-            pipeline(
-              reply,
-              outgoing.writeHead(reply.statusCode, reply.headers),
-              ignore,
-            );
+            reply
+              .on('error', ignore)
+              .pipe(outgoing.writeHead(reply.statusCode, reply.headers));
           }
         },
       );
@@ -69,7 +72,6 @@ export async function startNetwork(serverUrl) {
     pipeline(socket, onward, socket, ignore);
   });
 
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  network.url = `http://127.0.0.1:${proxy.address().port}`;
+  await network.open();
   return network;
 }

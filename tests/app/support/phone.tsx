@@ -105,15 +105,13 @@ export async function openApp(
     carriesSockets,
   });
   const device = createTestDevice(deviceOverrides);
-  const settings = {
-    apiUrl: network.url,
-    version: '1.2.3',
-    privacyUrl: 'https://example.com/privacy',
-  };
   const launch = () =>
     render(
       <SafeAreaProvider initialMetrics={METRICS}>
-        <App device={device} settings={settings} />
+        <App
+          device={device}
+          settings={{ apiUrl: network.url, version: '1.2.3' }}
+        />
       </SafeAreaProvider>,
     );
 
@@ -124,8 +122,11 @@ export async function openApp(
   return {
     device,
     network,
-    restart() {
+    async restart() {
       screen.unmount();
+      // The old app's store lives on, and must not reach the server.
+      network.close();
+      await network.open();
       launch();
     },
   };
