@@ -59,6 +59,7 @@ export type StackRoutes = {
     session: Session;
     scan?: { payload: string; quote: Quote };
     hasPriceChanged?: boolean;
+    chosenCardId?: string;
   };
   GateOpening: Passage;
   Invoice: { sessionId: string; lastKnown?: Session; isReceipt?: boolean };

@@ -64,17 +64,50 @@ test('refuses another garage’s exit', async () => {
   expect(await see('This exit belongs to another garage')).toBeVisible();
 });
 
-test('lets a declined driver add a card and leave on it', async () => {
-  await atTheExit({ driver: { cardNumber: DECLINED_CARD } });
-  await pay();
-  await see(/Your card was declined/);
+describe('a declined driver who adds a card', () => {
+  let garage, driver;
+  beforeEach(async () => {
+    ({ garage, driver } = await atTheExit({
+      garage: { hasVehicleSensor: true },
+      driver: { cardNumber: DECLINED_CARD },
+    }));
+    await pay();
+    await see(/Your card was declined/);
+    await tap('Add a card');
+    await submitCard(APPROVED_CARD);
+    await screen.findByRole('radio', { name: /4242/, checked: true });
+  });
 
-  await tap('Add a card');
-  await submitCard(APPROVED_CARD);
-  await tap('Try again');
+  test('leaves on it', async () => {
+    await tap('Try again');
 
-  await see('Receipt');
-  expect(await newCharges()).toEqual([990]);
+    await see('Receipt');
+    expect(await newCharges()).toEqual([990]);
+  });
+
+  test('still pays with it after the price has changed', async () => {
+    await server.advance(60);
+    // Keeps the exit scan fresh enough to retry.
+    await driver.preview(garage.exit);
+    await tap('Try again');
+
+    await tap('Pay $27.50 and leave');
+
+    await see('Receipt');
+    expect(await newCharges()).toEqual([2750]);
+  });
+
+  test('still pays with it after a retry is refused', async () => {
+    await garage.exit.set({ vehiclePresent: false });
+    await tap('Try again');
+    await see('Drive up to the gate, then scan');
+
+    await garage.exit.set({ vehiclePresent: true });
+    await tap('Try again');
+
+    await see('Receipt');
+    expect(await newCharges()).toEqual([990]);
+  });
 });
 
 test('shows a new summary, and charges nothing, when the price has changed', async () => {

@@ -77,7 +77,11 @@ describe('starting', () => {
 
   it('has every setting in .env.example', () => {
     expect(Object.keys(example).sort()).toEqual(
-      [...Object.keys(settingsSchema.shape), ...APP_SETTING_NAMES].sort(),
+      [
+        ...Object.keys(settingsSchema.shape),
+        ...APP_SETTING_NAMES,
+        'CHROMIUM',
+      ].sort(),
     );
   });
 });

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Vibration, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useCardChoice } from '../../components/CardPick';
 import { HelpButton } from '../../components/HelpButton';
 import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
@@ -25,6 +26,10 @@ export function GateOpeningScreen({
     progress: { step, failure },
     retry,
   } = usePassage(passage);
+  // Held here, so that the driver's choice lasts through every retry.
+  const cardChoice = useCardChoice(
+    passage.direction === 'exit' ? passage.payment.paymentMethodId : undefined,
+  );
   const errand = passage.payload ? passage.direction : 'debt';
   const isThrough = step === 'through';
   const isAnswered = isThrough || step === 'stopped';
@@ -65,7 +70,8 @@ export function GateOpeningScreen({
         headline={headline}
         code={failure.code}
         passage={passage}
-        onRetry={retry}
+        cardChoice={cardChoice}
+        onRetry={() => retry(cardChoice.chosen?.id)}
       />
     );
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { type Action, Button } from '../../components/Button';
-import { CardPick, useCardChoice } from '../../components/CardPick';
+import { type CardChoice, CardPick } from '../../components/CardPick';
 import { HelpButton } from '../../components/HelpButton';
 import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
@@ -34,7 +34,8 @@ interface Props {
   headline: string;
   code: Code;
   passage: Passage;
-  onRetry: (paymentMethodId?: string) => void;
+  cardChoice: CardChoice;
+  onRetry: () => void;
 }
 
 /** Whatever stopped the car, this gives a next step and the help number. */
@@ -43,22 +44,20 @@ export function Stopped({
   headline,
   code,
   passage,
+  cardChoice,
   onRetry,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useCurrentSession();
   const isExit = passage.direction === 'exit';
-  const cardChoice = useCardChoice(
-    isExit ? passage.payment.paymentMethodId : undefined,
+  useNewSummary(
+    code === 'price_changed' ? passage.payload : undefined,
+    cardChoice.chosen?.id,
   );
-  useNewSummary(code === 'price_changed' ? passage.payload : undefined);
 
   const nextStep: Action = WORTH_RETRYING.includes(code)
-    ? {
-        label: t('common.retry'),
-        onPress: () => onRetry(cardChoice.chosen?.id),
-      }
+    ? { label: t('common.retry'), onPress: onRetry }
     : {
         label: t('scan.again'),
         onPress: () =>

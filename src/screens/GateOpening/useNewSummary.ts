@@ -4,7 +4,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { usePreviewScanMutation } from '../../services/scans';
 
 /** Given an exit's code, swaps this screen for a fresh Payment summary. */
-export function useNewSummary(payload: string | undefined): void {
+export function useNewSummary(
+  payload: string | undefined,
+  chosenCardId: string | undefined,
+): void {
   const navigation = useNavigation<ScreenProps<'GateOpening'>['navigation']>();
   const [previewScan, { data: preview }] = usePreviewScanMutation();
 
@@ -20,7 +23,8 @@ export function useNewSummary(payload: string | undefined): void {
         session: preview.session,
         scan: { payload, quote: preview.quote },
         hasPriceChanged: true,
+        chosenCardId,
       });
     }
-  }, [navigation, payload, preview]);
+  }, [chosenCardId, navigation, payload, preview]);
 }

@@ -19,8 +19,8 @@ export function PaymentSummaryScreen({
 }: ScreenProps<'PaymentSummary'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const cardChoice = useCardChoice();
-  const { session, scan, hasPriceChanged } = route.params;
+  const { session, scan, hasPriceChanged, chosenCardId } = route.params;
+  const cardChoice = useCardChoice(chosenCardId);
   const { garage, status } = session;
   const quote = scan?.quote ?? quoteDebt(session);
   const standing = stayStanding(session);
